@@ -1,0 +1,21 @@
+function createProject(displayName, operatingSystem, directories) {
+  return {
+    displayName,
+    preset: `jest-expo/${operatingSystem}`,
+    testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts?(x)`),
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/jestSetup.ts"],
+  };
+}
+
+const appDirectories = ["acceptance", "app", "components", "platform", "screens"];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject("ios", "ios", appDirectories),
+    createProject("android", "android", appDirectories),
+    createProject("integration", "ios", ["integration/app"]),
+  ],
+};
