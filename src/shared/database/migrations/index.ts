@@ -1,0 +1,9 @@
+import { createProfileTables } from "./001-profiles";
+
+/**
+ * The script at index N raises `PRAGMA user_version` from N to N + 1. A released script never changes.
+ *
+ * A table that belongs to a venue has a `profile_id` column that starts its primary key and cascades from
+ * `profiles`. Duplicating and deleting a venue rely on that and need no code per table.
+ */
+export const MIGRATIONS: readonly string[] = [createProfileTables];
