@@ -1,0 +1,73 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import type { ReactElement, ReactNode } from "react";
+import { Platform } from "react-native";
+import { FullScreenPictureScreen } from "../../screens/FullScreenPictureScreen";
+import { LocalNetworkPermissionScreen } from "../../screens/LocalNetworkPermissionScreen";
+import { ProfileEditorScreen } from "../../screens/ProfileEditorScreen";
+import { ProfilesScreen } from "../../screens/ProfilesScreen";
+import { useServices } from "../providers/servicesContext";
+import { SessionBoundary } from "../providers/sessionContext";
+import { PALETTES, usePalette } from "../theme";
+import { RouteFrame } from "./RouteFrame";
+import type { RootStackParams } from "./types";
+import { VenueTabs } from "./VenueTabs";
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+// Android's form sheet cannot refuse a swipe down, which would discard typed text without a question.
+const SHEET: NativeStackNavigationOptions =
+  Platform.OS === "android"
+    ? { presentation: "modal", animation: "slide_from_bottom" }
+    : { presentation: "formSheet" };
+
+function renderAppRoute({ children }: { children: ReactNode }): ReactElement {
+  return <RouteFrame>{children}</RouteFrame>;
+}
+
+function renderVenueRoute({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <RouteFrame>
+      <SessionBoundary>{children}</SessionBoundary>
+    </RouteFrame>
+  );
+}
+
+export function RootStack(): ReactNode {
+  const palette = usePalette();
+  const { sessions } = useServices();
+  const theme = {
+    ...DefaultTheme,
+    dark: palette === PALETTES.dark,
+    colors: { ...DefaultTheme.colors, background: palette.canvas, card: palette.card, text: palette.text },
+  };
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Group screenLayout={renderAppRoute}>
+          <Stack.Screen name="Profiles" component={ProfilesScreen} />
+          <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} options={SHEET} />
+          <Stack.Screen name="LocalNetworkPermission" component={LocalNetworkPermissionScreen} />
+        </Stack.Group>
+        <Stack.Group screenLayout={renderVenueRoute}>
+          <Stack.Screen
+            name="Venue"
+            component={VenueTabs}
+            // A drag that starts near the edge must move a fader or the joystick, not leave the venue.
+            options={{ gestureEnabled: false }}
+            listeners={{ beforeRemove: sessions.close }}
+          />
+          <Stack.Screen
+            name="FullScreenPicture"
+            component={FullScreenPictureScreen}
+            options={{ presentation: "fullScreenModal", animation: "fade" }}
+          />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { DialogPanel } from "../../components/DialogPanel";
+import { RecoveryBoundary } from "../../components/RecoveryBoundary";
+import { ToastBanner } from "../../components/ToastBanner";
+import { useServices } from "../providers/servicesContext";
+
+/**
+ * Wraps every stack route. The focused route draws the dialog and the toast, because a native sheet covers
+ * anything that is drawn at the root.
+ */
+export function RouteFrame({ children }: { children: ReactNode }): ReactNode {
+  const { dialogs, toasts } = useServices();
+  const isFocused = useIsFocused();
+  const dialog = useStore(dialogs.store, (state) => (isFocused ? state.dialog : null));
+  const toast = useStore(toasts.store, (state) => (isFocused ? state.toast : null));
+  return (
+    // An iOS form sheet resizes a scroll view that is its direct child, so this view must not be flattened.
+    <View collapsable={false} style={styles.fill}>
+      <View aria-hidden={dialog !== null} style={styles.fill}>
+        <RecoveryBoundary>{children}</RecoveryBoundary>
+      </View>
+      {dialog && <DialogPanel dialog={dialog} />}
+      {toast && <ToastBanner toast={toast} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

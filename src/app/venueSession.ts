@@ -1,0 +1,47 @@
+import { createStore, type StoreApi } from "zustand";
+import { createObsConnection, type ObsConnection } from "../features/connection/obsConnection";
+import { createPictureController, type PictureController } from "../features/pictures/controller";
+import type { ProfileWithSecrets } from "../features/profiles/types";
+import { createSceneController, type SceneController } from "../features/scenes/controller";
+import type { CoreServices } from "./services";
+
+/** What a feature's controller is created from. */
+export interface SessionScope {
+  services: CoreServices;
+  profileId: string;
+  profile: StoreApi<ProfileWithSecrets>;
+  obs: ObsConnection;
+  /** Registers a cleanup for when the user leaves the venue. What is registered on `obs` needs none. */
+  onDispose(cleanup: () => void): void;
+}
+
+/** Every connection, timer and piece of state of the open venue. */
+export interface VenueSession extends Pick<SessionScope, "profileId" | "profile" | "obs"> {
+  pictures: PictureController;
+  scenes: SceneController;
+  dispose(): void;
+}
+
+export function createVenueSession(services: CoreServices, initialProfile: ProfileWithSecrets): VenueSession {
+  const cleanups: (() => void)[] = [];
+  const obs = createObsConnection(services.platform, services.deviceStatus);
+  const scope: SessionScope = {
+    services,
+    profileId: initialProfile.id,
+    profile: createStore(() => initialProfile),
+    obs,
+    onDispose: (cleanup) => void cleanups.push(cleanup),
+  };
+
+  return {
+    profileId: scope.profileId,
+    profile: scope.profile,
+    obs,
+    scenes: createSceneController(obs),
+    pictures: createPictureController(obs),
+    dispose() {
+      cleanups.forEach((cleanup) => cleanup());
+      obs.dispose();
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { CORNER, GAP, TONES, usePalette, type Tone } from "../app/theme";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+
+interface CalloutProps {
+  tone: Tone;
+  title: string;
+  /** What to try. */
+  message?: string;
+  icon?: IconName;
+}
+
+export function Callout({ tone, title, message, icon }: CalloutProps): ReactNode {
+  const { color, fill } = TONES[tone];
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      accessible
+      style={[styles.callout, { backgroundColor: usePalette()[fill] }]}
+    >
+      {icon && <Icon name={icon} color={color} />}
+      <View style={styles.texts}>
+        <AppText color={color} isBold>
+          {title}
+        </AppText>
+        {message !== undefined && <AppText variant="detail">{message}</AppText>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { flexDirection: "row", gap: GAP.sm, padding: GAP.md, borderRadius: CORNER.md },
+  texts: { flex: 1, gap: 2 },
+});

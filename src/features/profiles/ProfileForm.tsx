@@ -1,0 +1,91 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useServices } from "../../app/providers/servicesContext";
+import { AddressFields } from "../../components/form/AddressFields";
+import { EditorSheet } from "../../components/form/EditorSheet";
+import { FormSection } from "../../components/form/FormSection";
+import { TextField } from "../../components/form/TextField";
+import { useEditorForm } from "../../components/form/useEditorForm";
+import { DEFAULT_OBS_PORT } from "../../protocols/obs/constants";
+import { DEFAULT_SLIDE_PORT, parseProfileFields, toProfileFields } from "./form";
+import { saveProfile } from "./storage";
+import type { ProfileWithSecrets } from "./types";
+
+interface ProfileFormProps {
+  title: string;
+  /** Undefined for a new venue. */
+  profile?: ProfileWithSecrets;
+  siblingNames: readonly string[];
+}
+
+export function ProfileForm({ title, profile, siblingNames }: ProfileFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { sessions, database } = useServices();
+  const editor = useEditorForm({
+    initialFields: toProfileFields(profile),
+    parse: (fields) => parseProfileFields(fields, siblingNames),
+    async save(input) {
+      await saveProfile(database, input, profile?.id);
+      await sessions.reloadProfiles();
+    },
+  });
+
+  return (
+    <EditorSheet title={title} editor={editor}>
+      <TextField
+        name="name"
+        label={t("common.name")}
+        placeholder={t("profiles.namePlaceholder")}
+        autoCapitalize="words"
+        nextName="host"
+      />
+      <FormSection title={t("profiles.obsSection")} hint={t("profiles.obsHint")}>
+        <AddressFields
+          host={{ name: "host", label: t("profiles.host"), placeholder: t("profiles.hostPlaceholder") }}
+          port={{ name: "port", label: t("common.port"), placeholder: String(DEFAULT_OBS_PORT) }}
+          passwordName="password"
+          nextName="password"
+        />
+        <TextField
+          name="password"
+          label={t("common.password")}
+          placeholder={t("common.optional")}
+          isSecret
+          nextName="slideHost"
+        />
+      </FormSection>
+      <FormSection title={t("profiles.slideSection")} hint={t("profiles.slideHint")}>
+        <AddressFields
+          host={{
+            name: "slideHost",
+            label: t("profiles.slideHost"),
+            placeholder: t("profiles.hostPlaceholder"),
+          }}
+          port={{
+            name: "slidePort",
+            label: t("profiles.slidePort"),
+            placeholder: String(DEFAULT_SLIDE_PORT),
+          }}
+          nextName="slideUsername"
+        />
+        <TextField name="slideUsername" label={t("profiles.slideUsername")} nextName="slidePassword" />
+        <TextField name="slidePassword" label={t("profiles.slidePassword")} isSecret nextName="lockPin" />
+      </FormSection>
+      <FormSection title={t("profiles.lockSection")} hint={t("profiles.lockHint")}>
+        <TextField
+          name="lockPin"
+          label={t("profiles.lockPin")}
+          keyboardType="number-pad"
+          isSecret
+          nextName="lockPinConfirmation"
+        />
+        <TextField
+          name="lockPinConfirmation"
+          label={t("profiles.lockPinConfirmation")}
+          keyboardType="number-pad"
+          isSecret
+        />
+      </FormSection>
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CORNER, GAP, MAX_CONTENT_WIDTH, usePalette } from "../../app/theme";
+import { IconButton } from "../../components/IconButton";
+import { StateMessage } from "../../components/StateMessage";
+import { useOpenVenue } from "../connection/useOpenVenue";
+import { ProfileRow } from "./ProfileRow";
+import type { Profile } from "./types";
+import { useProfileMenu } from "./useProfileMenu";
+
+const ADD_BUTTON_SIZE = 58;
+
+export function ProfileList({ profiles }: { profiles: Profile[] }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const openVenue = useOpenVenue();
+  const showMenu = useProfileMenu();
+  const addProfile = (): void => navigation.navigate("ProfileEditor", {});
+
+  if (profiles.length === 0) {
+    return (
+      <StateMessage
+        icon="radio-outline"
+        title={t("profiles.emptyTitle")}
+        message={t("profiles.emptyMessage")}
+        action={{ title: t("profiles.addFirst"), onPress: addProfile }}
+      />
+    );
+  }
+  return (
+    <>
+      <FlatList
+        data={profiles}
+        renderItem={({ item }) => (
+          <ProfileRow
+            profile={item}
+            onOpen={() => void openVenue(item.id)}
+            onShowMenu={() => void showMenu(item)}
+          />
+        )}
+        contentContainerStyle={[styles.list, { paddingBottom: bottom + ADD_BUTTON_SIZE + 2 * GAP.xl }]}
+      />
+      <IconButton
+        icon="add"
+        size={30}
+        color="onAccent"
+        label={t("profiles.add")}
+        onPress={addProfile}
+        style={[
+          styles.add,
+          {
+            bottom: bottom + GAP.xl,
+            backgroundColor: palette.accent,
+            boxShadow: `0 4px 12px ${palette.shadow}`,
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: "center",
+    paddingHorizontal: GAP.lg,
+    paddingTop: GAP.md,
+    gap: GAP.md,
+  },
+  add: {
+    position: "absolute",
+    right: GAP.xl,
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    borderRadius: CORNER.round,
+  },
+});

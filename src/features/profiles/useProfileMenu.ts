@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useServices } from "../../app/providers/servicesContext";
+import { deleteProfile, duplicateProfile } from "./storage";
+import type { Profile } from "./types";
+
+/** Returns a function that shows a venue's menu and carries out the choice. */
+export function useProfileMenu(): (profile: Profile) => Promise<void> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sessions, database, dialogs, reportFailure } = useServices();
+
+  async function confirmAndDelete(profile: Profile): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t("profiles.deleteTitle", { name: profile.name }),
+      message: t("profiles.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteProfile(database, profile.id);
+  }
+
+  return async (profile) => {
+    const choice = await dialogs.choose({
+      title: profile.name,
+      choices: [
+        { id: "edit", label: t("common.edit"), icon: "create-outline" },
+        { id: "duplicate", label: t("profiles.duplicate"), icon: "copy-outline" },
+        { id: "delete", label: t("common.delete"), icon: "trash-outline", isDestructive: true },
+      ],
+    });
+    if (choice === null) return;
+    if (choice === "edit") return navigation.navigate("ProfileEditor", { profileId: profile.id });
+    try {
+      await (choice === "duplicate" ? duplicateProfile(database, profile.id) : confirmAndDelete(profile));
+      await sessions.reloadProfiles();
+    } catch {
+      reportFailure(t("common.saveFailed"));
+    }
+  };
+}

@@ -1,0 +1,81 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from "react-native";
+import { useVenueSession } from "../../app/providers/sessionContext";
+import { GAP } from "../../app/theme";
+import { StateMessage } from "../../components/StateMessage";
+import { ObsPendingMessage } from "../connection/ObsPendingMessage";
+import { useSceneState, useThumbnailRefresh } from "./hooks";
+import { SceneTile } from "./SceneTile";
+import { selectSceneNames } from "./state";
+
+const TILE_GAP = 10;
+const INITIAL_ROW_COUNT = 4;
+const VIEWABILITY = { itemVisiblePercentThreshold: 1 };
+
+function getColumnCount(gridWidth: number): number {
+  const minTileWidth = gridWidth < 480 ? 100 : 140;
+  return Math.max(2, Math.floor((gridWidth + TILE_GAP) / (minTileWidth + TILE_GAP)));
+}
+
+interface SceneGridProps {
+  /** Scrolls with the tiles, above them. */
+  header: ReactElement;
+}
+
+export function SceneGrid({ header }: SceneGridProps): ReactNode {
+  const { t } = useTranslation();
+  const isLoaded = useSceneState((state) => state.confirmed !== null);
+  const sceneNames = useSceneState(selectSceneNames);
+  const window = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
+  const gridWidth = (measuredWidth ?? window.width) - 2 * GAP.lg;
+  const columnCount = getColumnCount(gridWidth);
+  const tileWidth = Math.floor((gridWidth - TILE_GAP * (columnCount - 1)) / columnCount);
+
+  // Until the list reports what is on screen, the first rows are.
+  const [viewableNames, setViewableNames] = useState<string[] | null>(null);
+  const handleViewableItems = useCallback(({ viewableItems }: { viewableItems: ViewToken<string>[] }) => {
+    setViewableNames(viewableItems.map((token) => token.item));
+  }, []);
+  useThumbnailRefresh(
+    useMemo(
+      () => viewableNames ?? sceneNames.slice(0, INITIAL_ROW_COUNT * columnCount),
+      [viewableNames, sceneNames, columnCount],
+    ),
+  );
+  useFocusEffect(useVenueSession().scenes.watchOrder);
+
+  if (!isLoaded) return <ObsPendingMessage loadingMessage={t("scenes.loading")} />;
+  if (sceneNames.length === 0) {
+    return (
+      <StateMessage icon="grid-outline" title={t("scenes.emptyTitle")} message={t("scenes.emptyMessage")} />
+    );
+  }
+  return (
+    <View style={styles.fill} onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width || null)}>
+      <FlatList
+        // A FlatList cannot change its column count while mounted.
+        key={columnCount}
+        data={sceneNames}
+        numColumns={columnCount}
+        keyExtractor={(sceneName) => sceneName}
+        renderItem={({ item }) => <SceneTile sceneName={item} width={tileWidth} />}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={5}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={handleViewableItems}
+        ListHeaderComponent={header}
+        columnWrapperStyle={styles.row}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingHorizontal: GAP.lg, paddingTop: GAP.md },
+  row: { gap: TILE_GAP, paddingBottom: TILE_GAP },
+});

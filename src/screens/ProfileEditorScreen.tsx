@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { RouteProps } from "../app/navigation/types";
+import { EditorLoader } from "../components/form/EditorSheet";
+import { useProfileEditorData } from "../features/profiles/hooks";
+import { ProfileForm } from "../features/profiles/ProfileForm";
+
+export function ProfileEditorScreen({ route }: RouteProps<"ProfileEditor">): ReactNode {
+  const { t } = useTranslation();
+  const { profileId } = route.params;
+  const title = t(profileId === undefined ? "profiles.newTitle" : "profiles.editTitle");
+  return (
+    <EditorLoader title={title} query={useProfileEditorData(profileId)}>
+      {(data) => <ProfileForm title={title} {...data} />}
+    </EditorLoader>
+  );
+}

@@ -1,0 +1,40 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useServices } from "../app/providers/servicesContext";
+import { SessionBoundary } from "../app/providers/sessionContext";
+import { PageLayout } from "../components/PageLayout";
+import { QueryContent } from "../components/QueryContent";
+import { VenueEntry } from "../features/connection/VenueEntry";
+import { WifiBanner } from "../features/connection/WifiBanner";
+import { useProfiles } from "../features/profiles/hooks";
+import { ProfileList } from "../features/profiles/ProfileList";
+
+export function ProfilesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const profiles = useProfiles();
+  const hasSession = useStore(useServices().sessions.store, (state) => state.session !== null);
+  const isConnecting = useIsFocused() && hasSession;
+
+  return (
+    <>
+      <View aria-hidden={isConnecting} style={styles.fill}>
+        <PageLayout title={t("profiles.title")}>
+          <WifiBanner />
+          <QueryContent query={profiles}>{(data) => <ProfileList profiles={data} />}</QueryContent>
+        </PageLayout>
+      </View>
+      {isConnecting && (
+        <SessionBoundary>
+          <VenueEntry />
+        </SessionBoundary>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
