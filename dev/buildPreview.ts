@@ -1,0 +1,4 @@
+import { exportPreview } from "./expoCli";
+import { runCommand } from "./runCommand";
+
+runCommand(exportPreview);

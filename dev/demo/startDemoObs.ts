@@ -1,0 +1,21 @@
+import { startFakeObs, type FakeObs } from "../fakes/obs/fakeObs";
+import type { Picture } from "../fakes/obs/renderPicture";
+import { DEMO_OBS_PASSWORD, DEMO_PORTS } from "./addresses";
+
+const SCENE_PICTURES: Record<string, Picture> = {
+  Welcome: { lines: ["Welcome"], colors: ["#eaa04e", "#a8432f"] },
+  Wide: { left: 0, top: 0, width: 1920 },
+  Sermon: { left: 690, top: 490, width: 540 },
+  Worship: { left: 90, top: 470, width: 660 },
+  Lyrics: { lines: ["Amazing grace,", "how sweet the sound"], colors: ["#24427a", "#4b2a6b"] },
+  Notices: { lines: ["This week"], colors: ["#1f5c55", "#16323c"] },
+};
+
+export async function startDemoObs(host: string): Promise<FakeObs> {
+  const sceneNames = Object.keys(SCENE_PICTURES);
+  const obs = await startFakeObs({ host, port: DEMO_PORTS.obs, password: DEMO_OBS_PASSWORD, sceneNames });
+  for (const [sceneName, picture] of Object.entries(SCENE_PICTURES))
+    obs.pictures.setPicture(sceneName, () => picture);
+  await obs.execute("SetCurrentProgramScene", { sceneName: "Sermon" });
+  return obs;
+}

@@ -1,0 +1,87 @@
+import type { ListenOptions } from "../listen";
+import { RequestFailure, type Fields, type ModuleContext, type RequestHandler } from "./module";
+import { createPictureModule, type PictureModule } from "./pictures";
+import { createSceneModule, type SceneModule } from "./scenes";
+import { startObsServer, type ObsServer } from "./server";
+
+export interface SceneCollection {
+  /** Top first. The first scene starts on program. */
+  sceneNames: string[];
+}
+
+export interface FakeObsOptions extends ListenOptions, Partial<SceneCollection> {
+  /** Empty turns authentication off. */
+  password?: string;
+}
+
+export interface FakeObs extends ObsServer {
+  scenes: SceneModule;
+  pictures: PictureModule;
+  /** Runs a request as if someone had done it at the computer. It is not added to `requests`. */
+  execute(requestType: string, requestData?: Fields): Promise<Fields>;
+  /** Replaces every scene and input. Returns the function that ends the switch. */
+  beginCollectionSwitch(collection: SceneCollection): () => void;
+  /** Like OBS's Exit button: reports everything as removed, then closes the sockets and stops. */
+  exit(): Promise<void>;
+}
+
+/** A stand-in for OBS Studio 29 with obs-websocket 5.1, quirks included. */
+export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeObs> {
+  const { password = "", sceneNames = ["Welcome", "Wide", "Sermon"] } = options;
+  const timers = new Set<NodeJS.Timeout>();
+  const server = await startObsServer({ ...options, password }, handleRequest);
+  const context: ModuleContext = {
+    emit: server.emit,
+    schedule(callback, delayMs) {
+      const timer = setTimeout(() => {
+        timers.delete(timer);
+        callback();
+      }, delayMs);
+      timers.add(timer);
+      return () => {
+        timers.delete(timer);
+        clearTimeout(timer);
+      };
+    },
+  };
+
+  const scenes = createSceneModule(context);
+  const pictures = createPictureModule(scenes.hasScene);
+  const handlers: Record<string, RequestHandler> = { ...scenes.handlers, ...pictures.handlers };
+
+  function handleRequest(requestType: string, requestData: Fields): ReturnType<RequestHandler> {
+    const handler = handlers[requestType];
+    if (!handler) throw new RequestFailure(204);
+    return handler(requestData);
+  }
+
+  function loadCollection(collection: SceneCollection): void {
+    scenes.load(collection.sceneNames);
+  }
+
+  function stop(): Promise<void> {
+    timers.forEach(clearTimeout);
+    return server.stop();
+  }
+
+  loadCollection({ ...options, sceneNames });
+
+  return {
+    ...server,
+    scenes,
+    pictures,
+    stop,
+    execute: async (requestType, requestData = {}) => (await handleRequest(requestType, requestData)) ?? {},
+    beginCollectionSwitch(collection) {
+      server.emit("CurrentSceneCollectionChanging", { sceneCollectionName: "Previous" });
+      loadCollection(collection);
+      return () => server.emit("CurrentSceneCollectionChanged", { sceneCollectionName: "Next" });
+    },
+    exit() {
+      loadCollection({ sceneNames: [] });
+      server.emit("ExitStarted");
+      server.disconnectClients(1001);
+      return stop();
+    },
+  };
+}
