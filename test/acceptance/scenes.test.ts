@@ -1,0 +1,4 @@
+import { startTestObs } from "../support/testObs";
+import { defineObsSceneChecks } from "./obsSceneChecks";
+
+defineObsSceneChecks(startTestObs);
