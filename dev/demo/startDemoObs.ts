@@ -1,5 +1,6 @@
 import { startFakeObs, type FakeObs } from "../fakes/obs/fakeObs";
 import type { Picture } from "../fakes/obs/renderPicture";
+import { addDemoAudio } from "./addDemoAudio";
 import { DEMO_OBS_PASSWORD, DEMO_PORTS } from "./addresses";
 
 const SCENE_PICTURES: Record<string, Picture> = {
@@ -17,5 +18,6 @@ export async function startDemoObs(host: string): Promise<FakeObs> {
   for (const [sceneName, picture] of Object.entries(SCENE_PICTURES))
     obs.pictures.setPicture(sceneName, () => picture);
   await obs.execute("SetCurrentProgramScene", { sceneName: "Sermon" });
+  await addDemoAudio(obs);
   return obs;
 }

@@ -3,6 +3,11 @@ import { createObsConnection, type ObsConnection } from "../features/connection/
 import { createPictureController, type PictureController } from "../features/pictures/controller";
 import type { ProfileWithSecrets } from "../features/profiles/types";
 import { createSceneController, type SceneController } from "../features/scenes/controller";
+import { createAudioController, type AudioController } from "../features/audio/controller";
+import { createOutputController, type OutputController } from "../features/output/controller";
+import { createCameraController, type CameraController } from "../features/cameras/controller";
+import { createSlideController, type SlideController } from "../features/slides/controller";
+import { createProjectorController, type ProjectorController } from "../features/projectors/controller";
 import type { CoreServices } from "./services";
 
 /** What a feature's controller is created from. */
@@ -19,6 +24,11 @@ export interface SessionScope {
 export interface VenueSession extends Pick<SessionScope, "profileId" | "profile" | "obs"> {
   pictures: PictureController;
   scenes: SceneController;
+  audio: AudioController;
+  output: OutputController;
+  cameras: CameraController;
+  slides: SlideController;
+  projectors: ProjectorController;
   dispose(): void;
 }
 
@@ -39,6 +49,11 @@ export function createVenueSession(services: CoreServices, initialProfile: Profi
     obs,
     scenes: createSceneController(obs),
     pictures: createPictureController(obs),
+    audio: createAudioController(scope),
+    output: createOutputController(scope),
+    cameras: createCameraController(scope),
+    slides: createSlideController(scope),
+    projectors: createProjectorController(scope),
     dispose() {
       cleanups.forEach((cleanup) => cleanup());
       obs.dispose();

@@ -1,7 +1,14 @@
+import * as audio from "./translations/audio";
+import * as cameras from "./translations/cameras";
 import * as common from "./translations/common";
 import * as connection from "./translations/connection";
+import * as lock from "./translations/lock";
+import * as output from "./translations/output";
 import * as profiles from "./translations/profiles";
+import * as projectors from "./translations/projectors";
 import * as scenes from "./translations/scenes";
+import * as settings from "./translations/settings";
+import * as slides from "./translations/slides";
 import * as startup from "./translations/startup";
 import * as tabs from "./translations/tabs";
 import * as validation from "./translations/validation";
@@ -10,10 +17,17 @@ export type Language = "en" | "es";
 
 function collectTranslations(language: Language) {
   return {
+    audio: audio[language],
+    cameras: cameras[language],
     common: common[language],
     connection: connection[language],
+    lock: lock[language],
+    output: output[language],
     profiles: profiles[language],
+    projectors: projectors[language],
     scenes: scenes[language],
+    settings: settings[language],
+    slides: slides[language],
     startup: startup[language],
     tabs: tabs[language],
     validation: validation[language],

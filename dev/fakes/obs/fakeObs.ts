@@ -1,5 +1,7 @@
 import type { ListenOptions } from "../listen";
+import { createInputModule, DEFAULT_INPUTS, type FakeInput, type InputModule } from "./inputs";
 import { RequestFailure, type Fields, type ModuleContext, type RequestHandler } from "./module";
+import { createOutputModule, type OutputModule } from "./outputs";
 import { createPictureModule, type PictureModule } from "./pictures";
 import { createSceneModule, type SceneModule } from "./scenes";
 import { startObsServer, type ObsServer } from "./server";
@@ -7,6 +9,7 @@ import { startObsServer, type ObsServer } from "./server";
 export interface SceneCollection {
   /** Top first. The first scene starts on program. */
   sceneNames: string[];
+  inputs?: FakeInput[];
 }
 
 export interface FakeObsOptions extends ListenOptions, Partial<SceneCollection> {
@@ -16,6 +19,8 @@ export interface FakeObsOptions extends ListenOptions, Partial<SceneCollection> 
 
 export interface FakeObs extends ObsServer {
   scenes: SceneModule;
+  inputs: InputModule;
+  outputs: OutputModule;
   pictures: PictureModule;
   /** Runs a request as if someone had done it at the computer. It is not added to `requests`. */
   execute(requestType: string, requestData?: Fields): Promise<Fields>;
@@ -46,8 +51,15 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
   };
 
   const scenes = createSceneModule(context);
-  const pictures = createPictureModule(scenes.hasScene);
-  const handlers: Record<string, RequestHandler> = { ...scenes.handlers, ...pictures.handlers };
+  const inputs = createInputModule(context, scenes);
+  const outputs = createOutputModule(context);
+  const pictures = createPictureModule((name) => scenes.hasScene(name) || inputs.hasInput(name));
+  const handlers: Record<string, RequestHandler> = {
+    ...scenes.handlers,
+    ...inputs.handlers,
+    ...outputs.handlers,
+    ...pictures.handlers,
+  };
 
   function handleRequest(requestType: string, requestData: Fields): ReturnType<RequestHandler> {
     const handler = handlers[requestType];
@@ -57,6 +69,7 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
 
   function loadCollection(collection: SceneCollection): void {
     scenes.load(collection.sceneNames);
+    inputs.load(collection.inputs ?? []);
   }
 
   function stop(): Promise<void> {
@@ -64,11 +77,13 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
     return server.stop();
   }
 
-  loadCollection({ ...options, sceneNames });
+  loadCollection({ sceneNames, inputs: options.inputs ?? DEFAULT_INPUTS });
 
   return {
     ...server,
     scenes,
+    inputs,
+    outputs,
     pictures,
     stop,
     execute: async (requestType, requestData = {}) => (await handleRequest(requestType, requestData)) ?? {},

@@ -5,6 +5,16 @@ import {
 } from "@react-navigation/native-stack";
 import type { ReactElement, ReactNode } from "react";
 import { Platform } from "react-native";
+import { AudioVisibilityScreen } from "../../screens/AudioVisibilityScreen";
+import { AudioFiltersScreen } from "../../screens/AudioFiltersScreen";
+import { CameraListScreen } from "../../screens/CameraListScreen";
+import { CameraEditorScreen } from "../../screens/CameraEditorScreen";
+import { CameraOptionsScreen } from "../../screens/CameraOptionsScreen";
+import { CameraPresetEditorScreen } from "../../screens/CameraPresetEditorScreen";
+import { CameraPositionEditorScreen } from "../../screens/CameraPositionEditorScreen";
+import { SlideServiceScreen } from "../../screens/SlideServiceScreen";
+import { ProjectorListScreen } from "../../screens/ProjectorListScreen";
+import { ProjectorEditorScreen } from "../../screens/ProjectorEditorScreen";
 import { FullScreenPictureScreen } from "../../screens/FullScreenPictureScreen";
 import { LocalNetworkPermissionScreen } from "../../screens/LocalNetworkPermissionScreen";
 import { ProfileEditorScreen } from "../../screens/ProfileEditorScreen";
@@ -66,6 +76,18 @@ export function RootStack(): ReactNode {
             component={FullScreenPictureScreen}
             options={{ presentation: "fullScreenModal", animation: "fade" }}
           />
+        </Stack.Group>
+        <Stack.Group screenLayout={renderVenueRoute} screenOptions={SHEET}>
+          <Stack.Screen name="AudioVisibility" component={AudioVisibilityScreen} />
+          <Stack.Screen name="AudioFilters" component={AudioFiltersScreen} />
+          <Stack.Screen name="CameraList" component={CameraListScreen} />
+          <Stack.Screen name="CameraEditor" component={CameraEditorScreen} />
+          <Stack.Screen name="CameraOptions" component={CameraOptionsScreen} />
+          <Stack.Screen name="CameraPresetEditor" component={CameraPresetEditorScreen} />
+          <Stack.Screen name="CameraPositionEditor" component={CameraPositionEditorScreen} />
+          <Stack.Screen name="SlideService" component={SlideServiceScreen} />
+          <Stack.Screen name="ProjectorList" component={ProjectorListScreen} />
+          <Stack.Screen name="ProjectorEditor" component={ProjectorEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -3,6 +3,12 @@ import type { ReactNode } from "react";
 import { RecoveryBoundary } from "../../components/RecoveryBoundary";
 import { useIsWideLayout } from "../../components/useIsWideLayout";
 import { ControlScreen } from "../../screens/ControlScreen";
+import { AudioScreen } from "../../screens/AudioScreen";
+import { OutputScreen } from "../../screens/OutputScreen";
+import { CamerasScreen } from "../../screens/CamerasScreen";
+import { SlidesScreen } from "../../screens/SlidesScreen";
+import { ProjectorsScreen } from "../../screens/ProjectorsScreen";
+import { SettingsScreen } from "../../screens/SettingsScreen";
 import type { VenueTabParams } from "./types";
 import { VenueTabBar } from "./VenueTabBar";
 
@@ -17,6 +23,12 @@ export function VenueTabs(): ReactNode {
       screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: isRail ? "left" : "bottom" }}
     >
       <Tab.Screen name="Control" component={ControlScreen} />
+      <Tab.Screen name="Audio" component={AudioScreen} />
+      <Tab.Screen name="Output" component={OutputScreen} />
+      <Tab.Screen name="Cameras" component={CamerasScreen} />
+      <Tab.Screen name="Slides" component={SlidesScreen} />
+      <Tab.Screen name="Projectors" component={ProjectorsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -3,14 +3,30 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type VenueTabParams = {
   Control: undefined;
+  Audio: undefined;
+  Output: undefined;
+  Cameras: undefined;
+  Slides: undefined;
+  Projectors: undefined;
+  Settings: undefined;
 };
 
 export type RootStackParams = {
   Profiles: undefined;
-  ProfileEditor: { profileId?: string };
+  ProfileEditor: { profileId?: string; section?: "slides" };
   LocalNetworkPermission: undefined;
   Venue: NavigatorScreenParams<VenueTabParams> | undefined;
   FullScreenPicture: { role: "program" | "preview" };
+  AudioVisibility: undefined;
+  AudioFilters: { inputName: string };
+  CameraList: undefined;
+  CameraEditor: { cameraId?: string };
+  CameraOptions: { cameraId: string };
+  CameraPresetEditor: { cameraId: string; slot: number };
+  CameraPositionEditor: { cameraId: string; slot: number };
+  SlideService: undefined;
+  ProjectorList: undefined;
+  ProjectorEditor: { projectorId?: string };
 };
 
 export type RouteProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;

@@ -1,4 +1,7 @@
 import { createProfileTables } from "./001-profiles";
+import { createAudioTables } from "./002-audio";
+import { createCameraTables } from "./003-cameras";
+import { createProjectorTables } from "./004-projectors";
 
 /**
  * The script at index N raises `PRAGMA user_version` from N to N + 1. A released script never changes.
@@ -6,4 +9,9 @@ import { createProfileTables } from "./001-profiles";
  * A table that belongs to a venue has a `profile_id` column that starts its primary key and cascades from
  * `profiles`. Duplicating and deleting a venue rely on that and need no code per table.
  */
-export const MIGRATIONS: readonly string[] = [createProfileTables];
+export const MIGRATIONS: readonly string[] = [
+  createProfileTables,
+  createAudioTables,
+  createCameraTables,
+  createProjectorTables,
+];

@@ -1,0 +1,7 @@
+export interface DemoSlides {
+  stop(): Promise<void>;
+}
+
+export async function startDemoSlides(host: string): Promise<DemoSlides> {
+  return { stop: async () => {} };
+}

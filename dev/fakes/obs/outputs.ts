@@ -1,0 +1,9 @@
+import type { ModuleContext, RequestHandler } from "./module";
+
+export interface OutputModule {
+  handlers: Record<string, RequestHandler>;
+}
+
+export function createOutputModule(context: ModuleContext): OutputModule {
+  return { handlers: {} };
+}

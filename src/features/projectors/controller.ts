@@ -1,0 +1,7 @@
+import type { SessionScope } from "../../app/venueSession";
+
+export type ProjectorController = object;
+
+export function createProjectorController(scope: SessionScope): ProjectorController {
+  return {};
+}

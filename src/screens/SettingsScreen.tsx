@@ -1,0 +1,8 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { VenueTabLayout } from "./VenueTabLayout";
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <VenueTabLayout title={t("tabs.Settings")}>{null}</VenueTabLayout>;
+}

@@ -1,0 +1,1 @@
+export const createAudioTables = "SELECT 1";
