@@ -3,6 +3,7 @@ import { TCP_CONNECT_TIMEOUT_MS, type Endpoint, type TcpConnection, type TcpHand
 
 export function connectTcp({ host, port }: Endpoint, handlers: TcpHandlers): TcpConnection {
   let state: "connecting" | "open" | "closed" = "connecting";
+  let pendingWriteCount = 0;
   // Android queues connects on two threads, so the native timeout may start late.
   const connectTimer = setTimeout(reportClose, TCP_CONNECT_TIMEOUT_MS);
 
@@ -14,12 +15,14 @@ export function connectTcp({ host, port }: Endpoint, handlers: TcpHandlers): Tcp
     }
     clearTimeout(connectTimer);
     state = "open";
+    // Nagle's algorithm would hold a camera's stop until the command before it is acknowledged.
+    socket.setNoDelay(true);
     handlers.onConnect();
   });
 
   function close(): void {
-    // Destroying a socket that is still connecting throws on Android; the connect callback destroys it.
-    if (state === "open") socket.destroy();
+    // A socket that is connecting or writing is destroyed by that operation's callback.
+    if (state === "open" && pendingWriteCount === 0) socket.destroy();
     state = "closed";
     clearTimeout(connectTimer);
   }
@@ -33,13 +36,17 @@ export function connectTcp({ host, port }: Endpoint, handlers: TcpHandlers): Tcp
   socket.on("data", (data) => {
     if (state === "open" && typeof data !== "string") handlers.onData(new Uint8Array(data));
   });
-  // A failed connect emits only "error" on Android.
-  socket.on("error", reportClose);
-  socket.on("close", reportClose);
+  // A failed connect emits only "error" on Android, and a write after any of these throws in native code.
+  for (const eventName of ["error", "end", "close"] as const) socket.on(eventName, reportClose);
 
   return {
     write(bytes) {
-      if (state === "open") socket.write(bytes);
+      if (state !== "open") return;
+      pendingWriteCount += 1;
+      socket.write(bytes, undefined, () => {
+        pendingWriteCount -= 1;
+        if (state === "closed" && pendingWriteCount === 0) socket.destroy();
+      });
     },
     close,
   };
