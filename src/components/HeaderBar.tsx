@@ -31,6 +31,7 @@ export function HeaderBar({
           <AppText
             variant="title"
             role="heading"
+            adjustsFontSizeToFit
             numberOfLines={1}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
@@ -69,8 +70,8 @@ export function HeaderTextButton({ title, isBold, ...props }: HeaderTextButtonPr
 
 const styles = StyleSheet.create({
   bar: { minHeight: 54, flexDirection: "row", alignItems: "center", paddingHorizontal: GAP.xs },
-  titles: { maxWidth: "36%", alignItems: "center" },
-  side: { flex: 1, flexDirection: "row", alignItems: "center" },
+  titles: { flexShrink: 1, alignItems: "center" },
+  side: { flex: 1, minWidth: 92, flexDirection: "row", alignItems: "center" },
   trailing: { justifyContent: "flex-end" },
   textButton: {
     minHeight: MIN_TARGET_SIZE,

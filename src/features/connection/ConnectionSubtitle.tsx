@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, COMPACT_FONT_SCALE } from "../../components/AppText";
 import { Icon, type IconProps } from "../../components/Icon";
 import { useOpenProfile } from "../profiles/hooks";
 import { useConnectionState } from "./hooks";
 import type { ConnectionStatus } from "./state";
+
+/** Leaves room for the header's actions beside a long venue name. */
+const MAX_WIDTH_FRACTION = 0.3;
 
 function getIndicator(status: ConnectionStatus): IconProps {
   if (status === "connected") return { name: "ellipse", color: "healthy", size: 8 };
@@ -18,8 +21,13 @@ export function ConnectionSubtitle(): ReactNode {
   const { t } = useTranslation();
   const { name } = useOpenProfile();
   const status = useConnectionState((state) => state.status);
+  const maxWidth = useWindowDimensions().width * MAX_WIDTH_FRACTION;
   return (
-    <View accessible aria-label={`${name}, ${t(`connection.status.${status}`)}`} style={styles.subtitle}>
+    <View
+      accessible
+      aria-label={`${name}, ${t(`connection.status.${status}`)}`}
+      style={[styles.subtitle, { maxWidth }]}
+    >
       <Icon {...getIndicator(status)} />
       <AppText
         variant="caption"
@@ -35,6 +43,6 @@ export function ConnectionSubtitle(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  subtitle: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 5 },
+  subtitle: { flexDirection: "row", alignItems: "center", gap: 5 },
   name: { flexShrink: 1 },
 });

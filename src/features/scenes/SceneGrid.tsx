@@ -32,7 +32,7 @@ export function SceneGrid({ header }: SceneGridProps): ReactNode {
   const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
   const gridWidth = (measuredWidth ?? window.width) - 2 * GAP.lg;
   const columnCount = getColumnCount(gridWidth);
-  const tileWidth = Math.floor((gridWidth - TILE_GAP * (columnCount - 1)) / columnCount);
+  const tileWidth = (gridWidth - TILE_GAP * (columnCount - 1)) / columnCount;
 
   // Until the list reports what is on screen, the first rows are.
   const [viewableNames, setViewableNames] = useState<string[] | null>(null);
