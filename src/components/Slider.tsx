@@ -6,8 +6,9 @@ import { scheduleOnRN } from "react-native-worklets";
 import { CORNER, DISABLED_OPACITY, MIN_TARGET_SIZE, usePalette } from "../app/theme";
 
 const THUMB_SIZE = 26;
-const ACTIVATION_DISTANCE = 4;
-const SCROLL_DISTANCE = 10;
+// The vertical limit is the smaller one, so a diagonal swipe that starts on the thumb scrolls.
+const ACTIVATION_DISTANCE = 8;
+const SCROLL_DISTANCE = 7;
 
 interface SliderProps {
   /** The accessible name, and the test id of the drag gesture. */
@@ -67,10 +68,16 @@ export function Slider({
     })
     .onEnd(() => scheduleOnRN(finishDrag, thumbPosition.get()));
 
+  // Until the first layout, the thumb would be drawn at the minimum and the fill at the maximum.
+  const opacity = travel > 0 ? 1 : 0;
   const fillStyle = useAnimatedStyle(() => ({
+    opacity,
     transform: [{ translateX: (thumbPosition.get() - 1) * travel - THUMB_SIZE / 2 }],
   }));
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbPosition.get() * travel }] }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    opacity,
+    transform: [{ translateX: thumbPosition.get() * travel }],
+  }));
 
   return (
     <View
@@ -83,7 +90,7 @@ export function Slider({
       onAccessibilityAction={(event) => {
         if (!disabled) onStep(event.nativeEvent.actionName === "increment" ? 1 : -1);
       }}
-      onLayout={(event) => setTravel(event.nativeEvent.layout.width - THUMB_SIZE)}
+      onLayout={(event) => setTravel(Math.max(0, event.nativeEvent.layout.width - THUMB_SIZE))}
       style={[styles.slider, disabled && styles.disabled]}
     >
       <View style={[styles.track, { backgroundColor: palette.divider }]}>
@@ -98,7 +105,7 @@ export function Slider({
         />
       )}
       <GestureDetector gesture={drag}>
-        <Animated.View style={[styles.thumbTarget, thumbStyle]}>
+        <Animated.View testID={`thumb ${label}`} style={[styles.thumbTarget, thumbStyle]}>
           <View
             style={[
               styles.thumb,
