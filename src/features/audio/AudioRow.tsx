@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GAP, MIN_TARGET_SIZE } from "../../app/theme";
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { PressTarget } from "../../components/PressTarget";
+import { useAudioState } from "./hooks";
+import { InputMeter } from "./InputMeter";
+import { MuteButton } from "./MuteButton";
+import { selectFilters, selectIsMuted } from "./state";
+import { VolumeFader, VolumeReadout } from "./VolumeFader";
+
+/** Below this width, at the default text size, the name takes the room of the status text. */
+const MIN_WIDTH_FOR_STATUS = 320;
+
+interface AudioRowProps {
+  inputName: string;
+  width: number;
+}
+
+export const AudioRow = memo(function AudioRow({ inputName, width }: AudioRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isCompact = width / useWindowDimensions().fontScale < MIN_WIDTH_FOR_STATUS;
+  const isMuted = useAudioState((state) => selectIsMuted(state, inputName));
+  const filterCount = useAudioState((state) => selectFilters(state, inputName).length);
+  const filterText = filterCount > 0 ? t("audio.filterCount", { count: filterCount }) : null;
+  const statusText = isMuted ? t("audio.muted") : filterText;
+
+  return (
+    <Card style={[styles.card, { width }]}>
+      <MuteButton inputName={inputName} size={isCompact ? 48 : 56} />
+      <View style={styles.controls}>
+        <PressTarget
+          label={`${inputName}, ${filterText ?? t("audio.filters.emptyTitle")}`}
+          accessibilityHint={t("audio.filters.hint")}
+          onPress={() => navigation.navigate("AudioFilters", { inputName })}
+          style={styles.heading}
+        >
+          <InputMeter inputName={inputName}>
+            <View style={styles.title}>
+              <AppText isBold numberOfLines={1} style={styles.name}>
+                {inputName}
+              </AppText>
+              {statusText !== null && !isCompact && (
+                <AppText variant="detail" color={isMuted ? "danger" : "textMuted"} style={styles.status}>
+                  {statusText}
+                </AppText>
+              )}
+              <Icon name="chevron-forward" size={12} color="textMuted" />
+            </View>
+            <VolumeReadout inputName={inputName} />
+          </InputMeter>
+        </PressTarget>
+        <VolumeFader inputName={inputName} />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: GAP.md, paddingLeft: GAP.md, paddingRight: 14 },
+  controls: { flex: 1, paddingBottom: 2 },
+  heading: { minHeight: MIN_TARGET_SIZE, paddingTop: GAP.md },
+  title: { flex: 1, flexDirection: "row", alignItems: "center", gap: 2 },
+  name: { flexShrink: 1 },
+  status: { flexShrink: 0, marginLeft: GAP.xs },
+});
