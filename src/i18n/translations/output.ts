@@ -1,3 +1,211 @@
-export const en = {};
+export const en = {
+  loading: "Loading stream and recording…",
+  stream: {
+    title: "Stream",
+    live: "LIVE",
+    dismiss: "Dismiss the stream notice",
+    start: {
+      button: "Start stream",
+      title: "Start the stream?",
+      message: "Viewers will see and hear the program.",
+      confirm: "Go live",
+    },
+    stop: {
+      button: "Stop stream",
+      title: "Stop the stream?",
+      message: "The broadcast ends for everyone watching.",
+      confirm: "End stream",
+    },
+    startFailed: {
+      title: "The stream could not start",
+      message: "Check the computer’s internet and the stream key. OBS may show the reason.",
+    },
+    endedUnexpectedly: {
+      title: "The stream ended unexpectedly",
+      message: "Viewers see nothing. Check the computer’s internet, then start it again.",
+    },
+    endedUnobserved: {
+      title: "The stream has ended",
+      message: "It stopped while this app was away. If nobody meant to stop it, start it again.",
+    },
+  },
+  record: {
+    title: "Record",
+    live: "RECORDING",
+    dismiss: "Dismiss the recording notice",
+    start: {
+      button: "Start recording",
+      title: "Start recording?",
+      message: "OBS saves the program to a new file on the computer.",
+      confirm: "Record now",
+    },
+    stop: {
+      button: "Stop recording",
+      title: "Stop recording?",
+      message: "OBS saves the file. Recording again starts a new one.",
+      confirm: "Stop and save",
+    },
+    startFailed: {
+      title: "The recording could not start",
+      message: "Check the recording folder and its free space. OBS may show the reason.",
+    },
+    endedUnexpectedly: {
+      title: "The recording ended unexpectedly",
+      message: "Nothing is being saved. Check the computer’s disk, then start it again.",
+    },
+    endedUnobserved: {
+      title: "The recording has ended",
+      message: "It stopped while this app was away. If nobody meant to stop it, start it again.",
+    },
+  },
+  phase: {
+    idle: "OFF",
+    starting: "STARTING",
+    reconnecting: "RECONNECTING",
+    paused: "PAUSED",
+    stopping: "STOPPING",
+    unknown: "UNKNOWN",
+  },
+  hint: {
+    reconnecting: "Connection lost. OBS is retrying.",
+    dropping: "Dropping frames now",
+    lowDisk: "The disk is nearly full",
+  },
+  pause: "Pause",
+  resume: "Resume",
+  stop: "Stop",
+  pauseIgnored: "OBS did not pause. It cannot while the recording quality is “Same as stream”.",
+  resumeIgnored: "OBS did not resume. The recording is still paused.",
+  droppedPercent: "{{percent}}% dropped",
+  frameCounts: "{{skipped}} of {{total}} frames dropped",
+  freeSpace: "{{size}} free",
+  stats: { cpuPercent: "CPU", framesPerSecond: "FPS", renderTimeMs: "Render time" },
+  history: {
+    title: "Stream, last 5 minutes",
+    empty: "Bitrate and dropped frames appear here once the stream is live.",
+    meanBitrate: "Average {{bitrate}}",
+    droppedFrames: "Dropped frames {{percent}}%",
+  },
+  bar: {
+    onProgram: "On program",
+    offAir: "OFF AIR",
+    stream: "LIVE",
+    record: "REC",
+    phase: { starting: "Starting", reconnecting: "Retrying", paused: "Paused", stopping: "Stopping" },
+    warning: {
+      streamEnded: "Stream ended",
+      streamStartFailed: "Stream failed",
+      reconnecting: "Stream reconnecting",
+      recordEnded: "Recording ended",
+      recordStartFailed: "Recording failed",
+      dropping: "Dropping frames",
+      lowDisk: "Disk nearly full",
+    },
+  },
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  loading: "Cargando emisión y grabación…",
+  stream: {
+    title: "Emisión",
+    live: "EN VIVO",
+    dismiss: "Cerrar el aviso de la emisión",
+    start: {
+      button: "Iniciar emisión",
+      title: "¿Iniciar la emisión?",
+      message: "El público verá y oirá el programa.",
+      confirm: "Salir en vivo",
+    },
+    stop: {
+      button: "Detener emisión",
+      title: "¿Detener la emisión?",
+      message: "La emisión termina para todos los que la están viendo.",
+      confirm: "Finalizar",
+    },
+    startFailed: {
+      title: "No se pudo iniciar la emisión",
+      message: "Revisa el internet del equipo y la clave de emisión. OBS puede mostrar el motivo.",
+    },
+    endedUnexpectedly: {
+      title: "La emisión se cortó",
+      message: "El público no ve nada. Revisa el internet del equipo y vuelve a iniciarla.",
+    },
+    endedUnobserved: {
+      title: "La emisión terminó",
+      message: "Se detuvo mientras la app no estaba conectada. Si no fue a propósito, vuelve a iniciarla.",
+    },
+  },
+  record: {
+    title: "Grabación",
+    live: "GRABANDO",
+    dismiss: "Cerrar el aviso de la grabación",
+    start: {
+      button: "Iniciar grabación",
+      title: "¿Iniciar la grabación?",
+      message: "OBS guarda el programa en un archivo nuevo del equipo.",
+      confirm: "Grabar ahora",
+    },
+    stop: {
+      button: "Detener grabación",
+      title: "¿Detener la grabación?",
+      message: "OBS guarda el archivo. Si vuelves a grabar, se crea otro.",
+      confirm: "Finalizar",
+    },
+    startFailed: {
+      title: "No se pudo iniciar la grabación",
+      message: "Revisa la carpeta de grabación y su espacio libre. OBS puede mostrar el motivo.",
+    },
+    endedUnexpectedly: {
+      title: "La grabación se cortó",
+      message: "No se está guardando nada. Revisa el disco del equipo y vuelve a iniciarla.",
+    },
+    endedUnobserved: {
+      title: "La grabación terminó",
+      message: "Se detuvo mientras la app no estaba conectada. Si no fue a propósito, vuelve a iniciarla.",
+    },
+  },
+  phase: {
+    idle: "INACTIVA",
+    starting: "INICIANDO",
+    reconnecting: "RECONECTANDO",
+    paused: "EN PAUSA",
+    stopping: "DETENIENDO",
+    unknown: "SIN DATOS",
+  },
+  hint: {
+    reconnecting: "Sin conexión. OBS lo reintenta.",
+    dropping: "Se están perdiendo cuadros",
+    lowDisk: "El disco está casi lleno",
+  },
+  pause: "Pausar",
+  resume: "Seguir",
+  stop: "Detener",
+  pauseIgnored: "OBS no pausó. No puede hacerlo si graba con la misma calidad que la emisión.",
+  resumeIgnored: "OBS no reanudó. La grabación sigue en pausa.",
+  droppedPercent: "{{percent}}% perdidos",
+  frameCounts: "{{skipped}} de {{total}} cuadros perdidos",
+  freeSpace: "{{size}} libres",
+  stats: { cpuPercent: "CPU", framesPerSecond: "FPS", renderTimeMs: "Renderizado" },
+  history: {
+    title: "Emisión, últimos 5 minutos",
+    empty: "La tasa de bits y los cuadros perdidos aparecen aquí al salir en vivo.",
+    meanBitrate: "Promedio {{bitrate}}",
+    droppedFrames: "Cuadros perdidos {{percent}}%",
+  },
+  bar: {
+    onProgram: "En programa",
+    offAir: "SIN EMITIR",
+    stream: "VIVO",
+    record: "REC",
+    phase: { starting: "Iniciando", reconnecting: "Sin señal", paused: "En pausa", stopping: "Parando" },
+    warning: {
+      streamEnded: "Emisión cortada",
+      streamStartFailed: "Falló la emisión",
+      reconnecting: "Reconectando",
+      recordEnded: "Grabación cortada",
+      recordStartFailed: "Falló la grabación",
+      dropping: "Pierde cuadros",
+      lowDisk: "Disco casi lleno",
+    },
+  },
+};
