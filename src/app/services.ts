@@ -1,6 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 import type { i18n as I18n } from "i18next";
 import { createStore, type StoreApi } from "zustand";
+import { createOperatorLock, type OperatorLock } from "../features/lock/controller";
 import { loadSettings, type Settings } from "../features/settings/storage";
 import { selectLanguage } from "../i18n";
 import type { DevicePlatform } from "../platform/types";
@@ -26,6 +27,7 @@ export interface CoreServices {
 
 export interface Services extends CoreServices {
   sessions: SessionManager;
+  lock: OperatorLock;
   dispose(): void;
 }
 
@@ -58,6 +60,7 @@ export async function createServices(platform: DevicePlatform, i18n: I18n): Prom
     },
   };
   const sessions = createSessionManager(core);
+  const lock = createOperatorLock(core);
 
   function applyLanguage({ language }: Settings): void {
     const nextLanguage = selectLanguage(language, platform.getLanguageTags());
@@ -65,7 +68,14 @@ export async function createServices(platform: DevicePlatform, i18n: I18n): Prom
   }
   applyLanguage(storedSettings);
 
+  function applyKeepAwake(): void {
+    const isVenueOpen = sessions.store.getState().session !== null;
+    platform.setKeepAwake(isVenueOpen && core.settings.getState().isKeepAwakeEnabled);
+  }
+
   const subscriptions = [
+    sessions.store.subscribe(applyKeepAwake),
+    core.settings.subscribe(applyKeepAwake),
     core.settings.subscribe(applyLanguage),
     platform.network.subscribe((status) => core.deviceStatus.setState(status)),
     platform.lifecycle.subscribe((lifecycle) => core.deviceStatus.setState({ lifecycle })),
@@ -74,9 +84,11 @@ export async function createServices(platform: DevicePlatform, i18n: I18n): Prom
   return {
     ...core,
     sessions,
+    lock,
     dispose() {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
       sessions.close();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      lock.dispose();
       toasts.dismiss();
       core.queryClient.clear();
     },

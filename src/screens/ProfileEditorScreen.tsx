@@ -7,11 +7,11 @@ import { ProfileForm } from "../features/profiles/ProfileForm";
 
 export function ProfileEditorScreen({ route }: RouteProps<"ProfileEditor">): ReactNode {
   const { t } = useTranslation();
-  const { profileId } = route.params;
+  const { profileId, section } = route.params;
   const title = t(profileId === undefined ? "profiles.newTitle" : "profiles.editTitle");
   return (
     <EditorLoader title={title} query={useProfileEditorData(profileId)}>
-      {(data) => <ProfileForm title={title} {...data} />}
+      {(data) => <ProfileForm title={title} section={section} {...data} />}
     </EditorLoader>
   );
 }

@@ -3,8 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import type { RouteProps } from "../app/navigation/types";
 import { useServices } from "../app/providers/servicesContext";
 import { SessionBoundary } from "../app/providers/sessionContext";
+import { IconButton } from "../components/IconButton";
 import { PageLayout } from "../components/PageLayout";
 import { QueryContent } from "../components/QueryContent";
 import { VenueEntry } from "../features/connection/VenueEntry";
@@ -12,7 +14,7 @@ import { WifiBanner } from "../features/connection/WifiBanner";
 import { useProfiles } from "../features/profiles/hooks";
 import { ProfileList } from "../features/profiles/ProfileList";
 
-export function ProfilesScreen(): ReactNode {
+export function ProfilesScreen({ navigation }: RouteProps<"Profiles">): ReactNode {
   const { t } = useTranslation();
   const profiles = useProfiles();
   const hasSession = useStore(useServices().sessions.store, (state) => state.session !== null);
@@ -21,7 +23,16 @@ export function ProfilesScreen(): ReactNode {
   return (
     <>
       <View aria-hidden={isConnecting} style={styles.fill}>
-        <PageLayout title={t("profiles.title")}>
+        <PageLayout
+          title={t("profiles.title")}
+          trailing={
+            <IconButton
+              icon="settings-outline"
+              label={t("tabs.Settings")}
+              onPress={() => navigation.navigate("AppSettings")}
+            />
+          }
+        >
           <WifiBanner />
           <QueryContent query={profiles}>{(data) => <ProfileList profiles={data} />}</QueryContent>
         </PageLayout>

@@ -3,8 +3,9 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Platform } from "react-native";
+import { AppSettingsScreen } from "../../screens/AppSettingsScreen";
 import { AudioVisibilityScreen } from "../../screens/AudioVisibilityScreen";
 import { AudioFiltersScreen } from "../../screens/AudioFiltersScreen";
 import { CameraListScreen } from "../../screens/CameraListScreen";
@@ -17,12 +18,17 @@ import { ProjectorListScreen } from "../../screens/ProjectorListScreen";
 import { ProjectorEditorScreen } from "../../screens/ProjectorEditorScreen";
 import { FullScreenPictureScreen } from "../../screens/FullScreenPictureScreen";
 import { LocalNetworkPermissionScreen } from "../../screens/LocalNetworkPermissionScreen";
+import { LockPinScreen } from "../../screens/LockPinScreen";
 import { ProfileEditorScreen } from "../../screens/ProfileEditorScreen";
 import { ProfilesScreen } from "../../screens/ProfilesScreen";
 import { useServices } from "../providers/servicesContext";
-import { SessionBoundary } from "../providers/sessionContext";
 import { PALETTES, usePalette } from "../theme";
-import { RouteFrame } from "./RouteFrame";
+import {
+  renderAppRoute,
+  renderProfileSetupRoute,
+  renderVenueRoute,
+  renderVenueSetupRoute,
+} from "./routeLayouts";
 import type { RootStackParams } from "./types";
 import { VenueTabs } from "./VenueTabs";
 
@@ -33,18 +39,6 @@ const SHEET: NativeStackNavigationOptions =
   Platform.OS === "android"
     ? { presentation: "modal", animation: "slide_from_bottom" }
     : { presentation: "formSheet" };
-
-function renderAppRoute({ children }: { children: ReactNode }): ReactElement {
-  return <RouteFrame>{children}</RouteFrame>;
-}
-
-function renderVenueRoute({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <RouteFrame>
-      <SessionBoundary>{children}</SessionBoundary>
-    </RouteFrame>
-  );
-}
 
 export function RootStack(): ReactNode {
   const palette = usePalette();
@@ -60,7 +54,7 @@ export function RootStack(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group screenLayout={renderAppRoute}>
           <Stack.Screen name="Profiles" component={ProfilesScreen} />
-          <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} options={SHEET} />
+          <Stack.Screen name="AppSettings" component={AppSettingsScreen} options={SHEET} />
           <Stack.Screen name="LocalNetworkPermission" component={LocalNetworkPermissionScreen} />
         </Stack.Group>
         <Stack.Group screenLayout={renderVenueRoute}>
@@ -78,16 +72,23 @@ export function RootStack(): ReactNode {
           />
         </Stack.Group>
         <Stack.Group screenLayout={renderVenueRoute} screenOptions={SHEET}>
-          <Stack.Screen name="AudioVisibility" component={AudioVisibilityScreen} />
           <Stack.Screen name="AudioFilters" component={AudioFiltersScreen} />
-          <Stack.Screen name="CameraList" component={CameraListScreen} />
-          <Stack.Screen name="CameraEditor" component={CameraEditorScreen} />
           <Stack.Screen name="CameraOptions" component={CameraOptionsScreen} />
-          <Stack.Screen name="CameraPresetEditor" component={CameraPresetEditorScreen} />
           <Stack.Screen name="CameraPositionEditor" component={CameraPositionEditorScreen} />
           <Stack.Screen name="SlideService" component={SlideServiceScreen} />
+        </Stack.Group>
+        {/* The operator lock guards every route in the two groups below. */}
+        <Stack.Group screenLayout={renderProfileSetupRoute} screenOptions={SHEET}>
+          <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+        </Stack.Group>
+        <Stack.Group screenLayout={renderVenueSetupRoute} screenOptions={SHEET}>
+          <Stack.Screen name="AudioVisibility" component={AudioVisibilityScreen} />
+          <Stack.Screen name="CameraList" component={CameraListScreen} />
+          <Stack.Screen name="CameraEditor" component={CameraEditorScreen} />
+          <Stack.Screen name="CameraPresetEditor" component={CameraPresetEditorScreen} />
           <Stack.Screen name="ProjectorList" component={ProjectorListScreen} />
           <Stack.Screen name="ProjectorEditor" component={ProjectorEditorScreen} />
+          <Stack.Screen name="LockPin" component={LockPinScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

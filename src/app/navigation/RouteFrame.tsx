@@ -5,23 +5,32 @@ import { useStore } from "zustand";
 import { DialogPanel } from "../../components/DialogPanel";
 import { RecoveryBoundary } from "../../components/RecoveryBoundary";
 import { ToastBanner } from "../../components/ToastBanner";
+import { PinPromptOverlay } from "../../features/lock/PinPromptOverlay";
 import { useServices } from "../providers/servicesContext";
 
 /**
- * Wraps every stack route. The focused route draws the dialog and the toast, because a native sheet covers
- * anything that is drawn at the root.
+ * Wraps every stack route. The focused route draws the PIN prompt, the dialog and the toast, because a native
+ * sheet covers anything that is drawn at the root.
  */
-export function RouteFrame({ children }: { children: ReactNode }): ReactNode {
-  const { dialogs, toasts } = useServices();
+export function RouteFrame({
+  isFormSheet,
+  children,
+}: {
+  isFormSheet: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const { dialogs, lock, toasts } = useServices();
   const isFocused = useIsFocused();
+  const prompt = useStore(lock.store, (state) => (isFocused ? state.prompt : null));
   const dialog = useStore(dialogs.store, (state) => (isFocused ? state.dialog : null));
   const toast = useStore(toasts.store, (state) => (isFocused ? state.toast : null));
   return (
     // An iOS form sheet resizes a scroll view that is its direct child, so this view must not be flattened.
     <View collapsable={false} style={styles.fill}>
-      <View aria-hidden={dialog !== null} style={styles.fill}>
+      <View aria-hidden={prompt !== null || dialog !== null} style={styles.fill}>
         <RecoveryBoundary>{children}</RecoveryBoundary>
       </View>
+      {prompt && <PinPromptOverlay prompt={prompt} isUnderStatusBar={!isFormSheet} />}
       {dialog && <DialogPanel dialog={dialog} />}
       {toast && <ToastBanner toast={toast} />}
     </View>

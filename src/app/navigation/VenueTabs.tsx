@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { RecoveryBoundary } from "../../components/RecoveryBoundary";
 import { useIsWideLayout } from "../../components/useIsWideLayout";
 import { ControlScreen } from "../../screens/ControlScreen";
 import { AudioScreen } from "../../screens/AudioScreen";
@@ -9,6 +8,7 @@ import { CamerasScreen } from "../../screens/CamerasScreen";
 import { SlidesScreen } from "../../screens/SlidesScreen";
 import { ProjectorsScreen } from "../../screens/ProjectorsScreen";
 import { SettingsScreen } from "../../screens/SettingsScreen";
+import { renderSetupTab, renderTab } from "./routeLayouts";
 import type { VenueTabParams } from "./types";
 import { VenueTabBar } from "./VenueTabBar";
 
@@ -19,7 +19,7 @@ export function VenueTabs(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={(props) => <VenueTabBar {...props} isRail={isRail} />}
-      screenLayout={({ children }) => <RecoveryBoundary>{children}</RecoveryBoundary>}
+      screenLayout={renderTab}
       screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: isRail ? "left" : "bottom" }}
     >
       <Tab.Screen name="Control" component={ControlScreen} />
@@ -28,7 +28,7 @@ export function VenueTabs(): ReactNode {
       <Tab.Screen name="Cameras" component={CamerasScreen} />
       <Tab.Screen name="Slides" component={SlidesScreen} />
       <Tab.Screen name="Projectors" component={ProjectorsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} layout={renderSetupTab} />
     </Tab.Navigator>
   );
 }

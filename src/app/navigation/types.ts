@@ -13,6 +13,7 @@ export type VenueTabParams = {
 
 export type RootStackParams = {
   Profiles: undefined;
+  AppSettings: undefined;
   ProfileEditor: { profileId?: string; section?: "slides" };
   LocalNetworkPermission: undefined;
   Venue: NavigatorScreenParams<VenueTabParams> | undefined;
@@ -27,6 +28,7 @@ export type RootStackParams = {
   SlideService: undefined;
   ProjectorList: undefined;
   ProjectorEditor: { projectorId?: string };
+  LockPin: undefined;
 };
 
 export type RouteProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;

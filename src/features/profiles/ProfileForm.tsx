@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../app/providers/servicesContext";
 import { AddressFields } from "../../components/form/AddressFields";
@@ -16,19 +16,28 @@ interface ProfileFormProps {
   /** Undefined for a new venue. */
   profile?: ProfileWithSecrets;
   siblingNames: readonly string[];
+  /** The section whose first field gets the focus. */
+  section?: "slides";
 }
 
-export function ProfileForm({ title, profile, siblingNames }: ProfileFormProps): ReactNode {
+export function ProfileForm({ title, profile, siblingNames, section }: ProfileFormProps): ReactNode {
   const { t } = useTranslation();
-  const { sessions, database } = useServices();
+  const { sessions, database, lock } = useServices();
   const editor = useEditorForm({
     initialFields: toProfileFields(profile),
     parse: (fields) => parseProfileFields(fields, siblingNames),
     async save(input) {
       await saveProfile(database, input, profile?.id);
+      // Keeps the user in setup when this save adds a PIN.
+      if (profile) lock.unlock(profile.id);
       await sessions.reloadProfiles();
     },
   });
+
+  const { setFocus } = editor.form;
+  useEffect(() => {
+    if (section === "slides") setFocus("slideHost");
+  }, [section, setFocus]);
 
   return (
     <EditorSheet title={title} editor={editor}>

@@ -4,8 +4,6 @@ import type { Profile, ProfileInput, ProfileSecrets, ProfileWithSecrets } from "
 
 export const PROFILES_QUERY_KEY = ["profiles"] as const;
 
-const SECRET_NAMES: (keyof ProfileSecrets)[] = ["password", "slidePassword", "lockPin"];
-
 export async function listProfiles(database: DatabaseReader): Promise<Profile[]> {
   const rows = await database.query<Omit<Profile, "isLocked"> & { isLocked: number }>(
     `SELECT id, name, host, port, slide_host AS slideHost, slide_port AS slidePort,
@@ -34,6 +32,19 @@ export async function getProfileWithSecrets(
   };
 }
 
+/** True when the secret was set, whether or not the secret store still has its value. */
+export async function hasSecret(
+  database: DatabaseReader,
+  profileId: string,
+  name: keyof ProfileSecrets,
+): Promise<boolean> {
+  const rows = await database.query("SELECT 1 FROM secrets WHERE profile_id = ? AND name = ?", [
+    profileId,
+    name,
+  ]);
+  return rows.length > 0;
+}
+
 /** Creates a profile, or updates the one with `profileId`. Returns its id. */
 export async function writeProfile(
   transaction: Transaction,
@@ -50,7 +61,12 @@ export async function writeProfile(
        slide_port = excluded.slide_port, slide_username = excluded.slide_username`,
     [id, name, host, port, slideHost, slidePort, slideUsername, new Date().toISOString()],
   );
-  for (const secretName of SECRET_NAMES) await transaction.setSecret(id, secretName, input[secretName]);
+  await transaction.setSecret(id, "password", input.password);
+  await transaction.setSecret(id, "slidePassword", input.slidePassword);
+  // A PIN that the secret store has lost reads as null. Writing that null back would remove the lock.
+  if (input.lockPin !== (await transaction.getSecret(id, "lockPin"))) {
+    await transaction.setSecret(id, "lockPin", input.lockPin);
+  }
   return id;
 }
 
@@ -95,7 +111,13 @@ async function copySecrets(transaction: Transaction, sourceId: string, copyId: s
     sourceId,
   ]);
   for (const { name } of secrets) {
-    await transaction.setSecret(copyId, name, await transaction.getSecret(sourceId, name));
+    const value = await transaction.getSecret(sourceId, name);
+    if (value !== null) {
+      await transaction.setSecret(copyId, name, value);
+    } else {
+      // A lost secret is copied as a row without a value, so the copy of a locked venue stays locked.
+      await transaction.query("INSERT INTO secrets VALUES (?, ?, ?)", [copyId, name, transaction.createId()]);
+    }
   }
 }
 

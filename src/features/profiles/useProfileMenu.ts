@@ -8,7 +8,11 @@ import type { Profile } from "./types";
 export function useProfileMenu(): (profile: Profile) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sessions, database, dialogs, reportFailure } = useServices();
+  const { sessions, database, dialogs, lock, reportFailure } = useServices();
+
+  async function authorizeAndDuplicate(profile: Profile): Promise<void> {
+    if (await lock.requirePin(profile.id)) await duplicateProfile(database, profile.id);
+  }
 
   async function confirmAndDelete(profile: Profile): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -17,7 +21,7 @@ export function useProfileMenu(): (profile: Profile) => Promise<void> {
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed) await deleteProfile(database, profile.id);
+    if (isConfirmed && (await lock.requirePin(profile.id))) await deleteProfile(database, profile.id);
   }
 
   return async (profile) => {
@@ -32,7 +36,7 @@ export function useProfileMenu(): (profile: Profile) => Promise<void> {
     if (choice === null) return;
     if (choice === "edit") return navigation.navigate("ProfileEditor", { profileId: profile.id });
     try {
-      await (choice === "duplicate" ? duplicateProfile(database, profile.id) : confirmAndDelete(profile));
+      await (choice === "duplicate" ? authorizeAndDuplicate(profile) : confirmAndDelete(profile));
       await sessions.reloadProfiles();
     } catch {
       reportFailure(t("common.saveFailed"));

@@ -33,3 +33,11 @@ export async function saveSetting<Name extends keyof Settings>(
 ): Promise<void> {
   await database.query("INSERT OR REPLACE INTO settings VALUES (?, ?)", [name, JSON.stringify(value)]);
 }
+
+/** Foreign keys cascade from `profiles` to every row and secret of every venue. */
+export function deleteAllData(database: Database): Promise<void> {
+  return database.transact(async (transaction) => {
+    await transaction.query("DELETE FROM profiles");
+    await transaction.query("DELETE FROM settings");
+  });
+}

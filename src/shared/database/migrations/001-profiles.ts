@@ -27,5 +27,12 @@ export const createProfileTables = `
     INSERT INTO obsolete_secret_keys VALUES (OLD.store_key);
   END;
 
+  -- lockout_ends_at is in epoch milliseconds.
+  CREATE TABLE lock_attempts (
+    profile_id TEXT PRIMARY KEY REFERENCES profiles (id) ON DELETE CASCADE,
+    failure_count INTEGER NOT NULL,
+    lockout_ends_at INTEGER NOT NULL
+  );
+
   CREATE TABLE settings (name TEXT PRIMARY KEY, json_value TEXT NOT NULL);
 `;
