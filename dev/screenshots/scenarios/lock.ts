@@ -16,6 +16,8 @@ export const captureSettingsLock: Scenario = async (context) => {
   await typeDigits(context, "68");
   await capture("repeat");
   await typeDigits(context, "2468");
+  await capture("saved");
+  await context.page.getByText(t("lock.pinSaved")).waitFor({ state: "hidden" });
   await press(t("lock.removePin"));
   await capture("remove");
   await press(t("common.cancel"));

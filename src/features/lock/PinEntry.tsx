@@ -103,8 +103,8 @@ export function PinEntry({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: GAP.sm, padding: GAP.md },
   sideBySide: { flexDirection: "row", gap: GAP.xl },
-  prompt: { width: 296, flexShrink: 1, alignItems: "center", gap: GAP.lg },
-  compactPrompt: { gap: GAP.md },
+  prompt: { width: 296, flexShrink: 1, alignItems: "center", gap: GAP.lg, marginBottom: GAP.md },
+  compactPrompt: { gap: GAP.md, marginBottom: 0 },
   centred: { textAlign: "center" },
   // Two lines are reserved, so that an error does not move the keys.
   message: { minHeight: 38 },

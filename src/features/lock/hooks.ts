@@ -44,8 +44,9 @@ export function useCredentialCheck(profileId: string, name: CredentialName): Cre
     const result = await verifyCredential(database, profileId, name, candidate);
     if (result === "accepted") return true;
     platform.playHaptic("failure");
-    await status.refetch();
-    setFailure(result === "lockedOut" ? null : result);
+    const { data } = await status.refetch();
+    const hasLockout = result === "lockedOut" || (data?.lockoutEndsAt ?? 0) > Date.now();
+    setFailure(hasLockout ? null : result);
     return false;
   }
 
