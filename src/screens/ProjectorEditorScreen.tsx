@@ -1,6 +1,16 @@
 import type { ReactNode } from "react";
-import { SheetLayout } from "../components/SheetLayout";
+import { useTranslation } from "react-i18next";
+import type { RouteProps } from "../app/navigation/types";
+import { EditorLoader } from "../components/form/EditorSheet";
+import { useProjectorEditorData } from "../features/projectors/hooks";
+import { ProjectorForm } from "../features/projectors/ProjectorForm";
 
-export function ProjectorEditorScreen(): ReactNode {
-  return <SheetLayout title="ProjectorEditor">{null}</SheetLayout>;
+export function ProjectorEditorScreen({ route }: RouteProps<"ProjectorEditor">): ReactNode {
+  const { t } = useTranslation();
+  const title = t("projectors.editorTitle");
+  return (
+    <EditorLoader title={title} query={useProjectorEditorData(route.params.projectorId)}>
+      {(data) => <ProjectorForm title={title} {...data} />}
+    </EditorLoader>
+  );
 }
