@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { GAP, MAX_CONTENT_WIDTH, WIDE_LAYOUT_MIN_WIDTH } from "../../app/theme";
+import { GAP, MAX_CONTENT_WIDTH, usePalette, WIDE_LAYOUT_MIN_WIDTH } from "../../app/theme";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { useHasNetwork } from "../connection/hooks";
@@ -13,6 +13,7 @@ import { useProjectorActions } from "./useProjectorActions";
 /** The cards of a venue's projectors, above the pinned All On and All Off. */
 export function ProjectorPanel({ projectors }: { projectors: Projector[] }): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
   const navigation = useNavigation();
   const { setAllPower } = useProjectorActions();
   const hasNetwork = useHasNetwork();
@@ -36,20 +37,22 @@ export function ProjectorPanel({ projectors }: { projectors: Projector[] }): Rea
         />
       </ScrollView>
       {hasSeveral && (
-        <View style={[styles.footer, styles.column]}>
-          <ButtonRow>
-            <Button
-              title={t("projectors.allOff")}
-              variant="secondary"
-              disabled={!hasNetwork}
-              onPress={() => void setAllPower(projectors, false)}
-            />
-            <Button
-              title={t("projectors.allOn")}
-              disabled={!hasNetwork}
-              onPress={() => void setAllPower(projectors, true)}
-            />
-          </ButtonRow>
+        <View style={[styles.footer, { borderTopColor: palette.divider }]}>
+          <View style={styles.column}>
+            <ButtonRow>
+              <Button
+                title={t("projectors.allOff")}
+                variant="secondary"
+                disabled={!hasNetwork}
+                onPress={() => void setAllPower(projectors, false)}
+              />
+              <Button
+                title={t("projectors.allOn")}
+                disabled={!hasNetwork}
+                onPress={() => void setAllPower(projectors, true)}
+              />
+            </ButtonRow>
+          </View>
         </View>
       )}
     </>
@@ -64,5 +67,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap" },
   cell: { width: "100%", padding: CELL_PADDING },
   halfCell: { width: "50%" },
-  footer: { paddingHorizontal: GAP.lg, paddingVertical: GAP.sm },
+  footer: { paddingHorizontal: GAP.lg, paddingVertical: GAP.sm, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -98,7 +98,10 @@ export function createProjectorDevice(
     send: () => Promise<void>,
     isApplied: (status: ProjectorStatus) => boolean,
   ): Promise<void> {
-    const status = await readStatus(getCachedStatus()?.failure ? 0 : MAX_STATUS_AGE_MS);
+    const hasFailed = Boolean(getCachedStatus()?.failure);
+    // Commands that are issued together to working projectors connect first; see orderForPolling.
+    if (hasFailed) await delayUntilAborted(0, lifetime.signal);
+    const status = await readStatus(hasFailed ? 0 : MAX_STATUS_AGE_MS);
     if (status.failure && !isControllable(status)) throw new ProjectorError(status.failure);
     refuseTransition(status);
     requireActive();
