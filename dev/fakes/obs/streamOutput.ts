@@ -48,6 +48,7 @@ export function createStreamOutput(context: ModuleContext): StreamOutput {
   }
 
   function endRun(): void {
+    cancelTransition();
     phase = "idle";
     clock.setRunning(false);
     emitState("STOPPED");

@@ -59,6 +59,7 @@ export const captureFailures: Scenario = async (context) => {
   stream.setServerReachable(false);
   await capture("reconnecting");
   stream.setServerReachable(false, 0);
+  await page.getByText(t("output.stream.endedUnexpectedly.title")).waitFor();
   await capture("ended");
   await press(t("tabs.Control"), "tab");
   await capture("bar-warning");

@@ -80,7 +80,7 @@ export function OutputCard({ kind }: { kind: OutputKind }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: 14, gap: 10 },
+  card: { flexGrow: 1, padding: 14, gap: GAP.sm },
   header: { flexDirection: "row", alignItems: "center", gap: 10 },
   titles: { flex: 1 },
   titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },

@@ -49,34 +49,39 @@ export function OutputReadout({ kind }: { kind: OutputKind }): ReactNode {
           tone={phase === "idle" ? "neutral" : severity}
           icon={phase === "idle" ? undefined : SEVERITY_ICONS[severity]}
         />
-        <AppText
-          variant="detail"
-          color="textMuted"
-          isTabular
-          aria-label={t("output.frameCounts", counts)}
-          style={styles.counts}
-        >
-          {`${counts.skipped} / ${counts.total}`}
-        </AppText>
-        {detail !== null && (
-          <AppText variant="detail" color="textMuted" isTabular>
-            {detail}
+        <View style={styles.details}>
+          <AppText variant="detail" color="textMuted" isTabular aria-label={t("output.frameCounts", counts)}>
+            {`${counts.skipped} / ${counts.total}`}
           </AppText>
-        )}
+          {detail !== null && (
+            <AppText variant="detail" color="textMuted" isTabular>
+              {detail}
+            </AppText>
+          )}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: { gap: GAP.sm },
+  readout: { gap: 2 },
   stale: { opacity: DISABLED_OPACITY },
+  // High enough for two lines of details, so that the buttons stay in position when the details wrap.
   figures: {
+    minHeight: 38,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     columnGap: GAP.sm,
-    rowGap: GAP.xs,
   },
-  counts: { flexGrow: 1 },
+  details: {
+    flexGrow: 1,
+    flexBasis: 100,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: GAP.sm,
+  },
 });

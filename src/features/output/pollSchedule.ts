@@ -1,25 +1,23 @@
 const SECOND_MS = 1000;
 /** The latency jitter that a read tolerates before it shows a repeated or skipped second. */
 const BOUNDARY_MARGIN_MS = 200;
-const SHIFT_STEP_MS = 50;
-
-function isClearOfBoundary(durationMs: number): boolean {
-  const fractionMs = durationMs % SECOND_MS;
-  return fractionMs >= BOUNDARY_MARGIN_MS && fractionMs <= SECOND_MS - BOUNDARY_MARGIN_MS;
-}
 
 /**
- * The interval from one status request to the next, given the durations that the running outputs reported.
- * It is one second, shifted as little as needed to read every timecode well inside a second.
+ * The interval from one status request to the next, given the durations that the live outputs reported.
+ * It is one second, shifted as little as needed to read both timecodes well inside a second.
  */
 export function computePollIntervalMs(durationsMs: readonly number[]): number {
-  for (let shiftMs = 0; shiftMs <= SECOND_MS / 2; shiftMs += SHIFT_STEP_MS) {
-    const intervalMs = [SECOND_MS - shiftMs, SECOND_MS + shiftMs].find((candidateMs) =>
-      durationsMs.every((durationMs) => isClearOfBoundary(durationMs + candidateMs)),
-    );
-    if (intervalMs !== undefined) return intervalMs;
+  if (durationsMs.length === 0) return SECOND_MS;
+  const fractionsMs = durationsMs.map((durationMs) => durationMs % SECOND_MS);
+  let earliestMs = Math.min(...fractionsMs);
+  let latestMs = Math.max(...fractionsMs);
+  // Fractions too far apart to fit between the margins are close together across the boundary.
+  if (latestMs - earliestMs > SECOND_MS - 2 * BOUNDARY_MARGIN_MS) {
+    [earliestMs, latestMs] = [latestMs, earliestMs + SECOND_MS];
   }
-  return SECOND_MS;
+  const minShiftMs = BOUNDARY_MARGIN_MS - earliestMs;
+  const maxShiftMs = SECOND_MS - BOUNDARY_MARGIN_MS - latestMs;
+  return SECOND_MS + Math.min(Math.max(0, minShiftMs), maxShiftMs);
 }
 
 /** Runs `poll` at once and then repeatedly. `getIntervalMs` is measured from the start of each run. */
