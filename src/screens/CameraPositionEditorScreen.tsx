@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { SheetLayout } from "../components/SheetLayout";
+import type { RouteProps } from "../app/navigation/types";
+import { ShotEditor } from "../features/cameras/ShotEditor";
 
-export function CameraPositionEditorScreen(): ReactNode {
-  return <SheetLayout title="CameraPositionEditor">{null}</SheetLayout>;
+export function CameraPositionEditorScreen({ route }: RouteProps<"CameraPositionEditor">): ReactNode {
+  return <ShotEditor kind="position" {...route.params} />;
 }

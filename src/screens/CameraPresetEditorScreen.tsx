@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { SheetLayout } from "../components/SheetLayout";
+import type { RouteProps } from "../app/navigation/types";
+import { ShotEditor } from "../features/cameras/ShotEditor";
 
-export function CameraPresetEditorScreen(): ReactNode {
-  return <SheetLayout title="CameraPresetEditor">{null}</SheetLayout>;
+export function CameraPresetEditorScreen({ route }: RouteProps<"CameraPresetEditor">): ReactNode {
+  return <ShotEditor kind="preset" {...route.params} />;
 }
