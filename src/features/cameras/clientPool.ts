@@ -5,6 +5,7 @@ export interface ClientPool {
   /** Cameras with the same target share a client, and so a sequence counter. */
   getClient(target: ViscaTarget): ViscaClient;
   stopAll(): void;
+  flushStops(): void;
   /** Stops every camera and releases every socket. A later `getClient` starts afresh. */
   closeAll(): void;
   /** Sends again each stop that was never acknowledged, for when the network has returned. */
@@ -33,6 +34,7 @@ export function createClientPool(
   return {
     getClient,
     stopAll: () => clients.forEach((client) => client.stopAll()),
+    flushStops: () => clients.forEach((client) => client.flushStops()),
     closeAll() {
       clients.forEach((client) => client.close());
       clients.clear();

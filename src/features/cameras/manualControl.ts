@@ -68,6 +68,8 @@ export function createManualControl(
     const hasRegainedNetwork = !previous.isOnLocalNetwork && status.isOnLocalNetwork;
     const hasResumed = previous.lifecycle !== "active" && status.lifecycle === "active";
     if (status.lifecycle !== "active" || hasLostNetwork) stopAll();
+    // Timers do not run in the background, so the repeats of a stop cannot wait for theirs.
+    if (status.lifecycle === "background") pool.flushStops();
     // iOS invalidates the sockets of a suspended app without reporting it.
     if (status.lifecycle === "background" || hasLostNetwork) pool.closeAll();
     else if (hasResumed || hasRegainedNetwork) {

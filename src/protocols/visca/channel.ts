@@ -19,8 +19,11 @@ export interface Channel {
   /** Opens the socket and resets the sequence number, so that the first command needs neither. */
   open(): void;
   send(body: MessageBody): Exchange;
-  /** False while a reply may have been attributed to the wrong message. */
-  isAttributionCertain(): boolean;
+  /**
+   * False while the reply to a message that was sent `copyCount` times may belong to another message.
+   * Raw replies name no request, so the proof is that fewer messages than `copyCount` are unanswered.
+   */
+  isAttributionCertain(copyCount: number): boolean;
   close(): void;
 }
 
@@ -132,9 +135,9 @@ export function createChannel(target: ViscaTarget, createLink: LinkFactory): Cha
       link.send(packet, () => !requests.has(request));
       return { reply: request.promise, cancel: () => removeRequest(request) };
     },
-    isAttributionCertain() {
+    isAttributionCertain(copyCount) {
       if (target.transport !== "rawTcp" && isHostname(target.host)) return false;
-      return hasHeader || unansweredCount === 0;
+      return hasHeader || unansweredCount < copyCount;
     },
     close() {
       for (const request of requests) settleRequest(request, new ViscaTimeoutError());

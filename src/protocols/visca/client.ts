@@ -18,7 +18,7 @@ import type { Axis, FocusMode, LinkFactory, MessageBody, Position, ViscaTarget }
 const REPLY_GAP_MS = 15;
 
 /** Each promise settles at the camera's first reply, and rejects with a `ViscaError`. */
-export interface ViscaClient extends Pick<Motion, "drive" | "stop" | "stopAll" | "forceStop"> {
+export interface ViscaClient extends Pick<Motion, "drive" | "stop" | "stopAll" | "forceStop" | "flushStops"> {
   open(): void;
   recallPreset(presetNumber: number): Promise<void>;
   storePreset(presetNumber: number): Promise<void>;
@@ -87,6 +87,7 @@ export function createViscaClient(
     stop: motion.stop,
     stopAll: motion.stopAll,
     forceStop: motion.forceStop,
+    flushStops: motion.flushStops,
     open: channel.open,
     recallPreset: (presetNumber) => sendCommand(encodePreset("recall", presetNumber), ["panTilt", "zoom"]),
     storePreset: (presetNumber) => sendCommand(encodePreset("store", presetNumber)),

@@ -14,6 +14,8 @@ export interface Motion {
   /** Ends the gesture. The stop is sent synchronously if the axis is moving. */
   stop(axis: Axis): void;
   stopAll(): void;
+  /** Sends the remaining repeats of every stop now, for when timers are about to be suspended. */
+  flushStops(): void;
   /** Sends a stop although no gesture is moving the axis, for when an earlier stop may have been lost. */
   forceStop(axis: Axis): void;
   /** Call before a move to a target. Returns the axes whose stops were still being repeated. */
@@ -104,6 +106,7 @@ export function createMotion(
       if (!gestures.has(axis)) sendStop(axis);
     },
     stopAll: () => [...gestures.keys()].forEach(stop),
+    flushStops: () => stops.forEach((repeatedStop) => repeatedStop.flush()),
     cancelStops: (axes) => axes.filter(cancelStop),
     getPendingStops: () => [...stops.values()].map(({ completion }) => completion),
   };

@@ -11,6 +11,8 @@ export interface RepeatedStop {
   completion: Promise<void>;
   /** Ends the repeats, which would otherwise halt a new move, and resolves `completion`. */
   cancel(): void;
+  /** Sends the remaining repeats now. */
+  flush(): void;
 }
 
 /**
@@ -22,6 +24,7 @@ export function startRepeatedStop(channel: Channel, axis: Axis): RepeatedStop {
   const attempts: Exchange[] = [];
   let failure: unknown = new ViscaTimeoutError();
   let isAccepted = false;
+  let isEnded = false;
   const timers = [
     ...REPEAT_DELAYS_MS.map((delayMs) => setTimeout(sendAttempt, delayMs)),
     // Created before the first attempt's own timeout, so that it runs first.
@@ -29,6 +32,7 @@ export function startRepeatedStop(channel: Channel, axis: Axis): RepeatedStop {
   ];
 
   function cancel(): void {
+    isEnded = true;
     timers.forEach(clearTimeout);
     attempts.forEach((attempt) => attempt.cancel());
     completion.resolve();
@@ -40,11 +44,12 @@ export function startRepeatedStop(channel: Channel, axis: Axis): RepeatedStop {
   }
 
   function isAcknowledged(): boolean {
-    return isAccepted && channel.isAttributionCertain();
+    return isAccepted && channel.isAttributionCertain(attempts.length);
   }
 
   function sendAttempt(): void {
     if (isAcknowledged()) return finish();
+    if (isEnded || attempts.length > REPEAT_DELAYS_MS.length) return;
     const attempt = channel.send(STOPS[axis]);
     attempts.push(attempt);
     attempt.reply.then(
@@ -57,5 +62,5 @@ export function startRepeatedStop(channel: Channel, axis: Axis): RepeatedStop {
   }
 
   sendAttempt();
-  return { completion: completion.promise, cancel };
+  return { completion: completion.promise, cancel, flush: () => REPEAT_DELAYS_MS.forEach(sendAttempt) };
 }
