@@ -10,7 +10,7 @@ import { AudioRow } from "./AudioRow";
 import { useAudioState } from "./hooks";
 import { selectVisibleInputNames } from "./state";
 
-const MIN_COLUMN_WIDTH = 320;
+const MIN_COLUMN_WIDTH = 300;
 const MAX_COLUMN_COUNT = 2;
 const INITIAL_ROW_COUNT = 8;
 

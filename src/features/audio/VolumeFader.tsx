@@ -17,9 +17,10 @@ import { useAudioState, useIsAudioReady } from "./hooks";
 import { selectVolumeDb } from "./state";
 
 function useVolume(inputName: string): { volumeDb: number; volumeText: string } {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const volumeDb = useAudioState((state) => selectVolumeDb(state, inputName));
-  return { volumeDb, volumeText: t("audio.decibels", { value: formatVolumeDb(volumeDb, i18n.language) }) };
+  const value = formatVolumeDb(volumeDb, t("audio.decimalSeparator"));
+  return { volumeDb, volumeText: t("audio.decibels", { value }) };
 }
 
 export function VolumeReadout({ inputName }: { inputName: string }): ReactNode {

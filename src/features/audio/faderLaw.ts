@@ -51,12 +51,9 @@ export function stepVolumeDb(volumeDb: number, direction: 1 | -1): number {
   return parseVolumeDb(Math.round(volumeDb) + direction * stepDb);
 }
 
-/** For example "−8.5", "0.0" and "+3.0", with the decimal separator of `locale`. */
-export function formatVolumeDb(volumeDb: number, locale: string): string {
-  const digits = Math.abs(volumeDb).toLocaleString(locale, {
-    minimumFractionDigits: 1,
-    maximumFractionDigits: 1,
-  });
+/** For example "−8.5", "0.0" and "+3.0". It runs on every frame of a drag, so it avoids Intl. */
+export function formatVolumeDb(volumeDb: number, decimalSeparator: string): string {
+  const digits = Math.abs(volumeDb).toFixed(1).replace(".", decimalSeparator);
   if (volumeDb === 0) return digits;
   return `${volumeDb < 0 ? "−" : "+"}${digits}`;
 }

@@ -1,0 +1,4 @@
+import { startTestObs } from "../support/testObs";
+import { defineObsAudioChecks } from "./obsAudioChecks";
+
+defineObsAudioChecks(startTestObs);

@@ -1,0 +1,4 @@
+import { defineObsAudioChecks } from "../../acceptance/obsAudioChecks";
+import { startRealObs } from "../../support/realObs";
+
+defineObsAudioChecks(startRealObs);
