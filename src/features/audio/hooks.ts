@@ -1,14 +1,16 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
-import { Easing, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { useStore } from "zustand";
 import { useVenueSession } from "../../app/providers/sessionContext";
-import { SILENCE_DB } from "../../protocols/obs/audio";
-import { getInputLevel, getMeterPosition, isActiveLevel, NO_PEAK, updatePeakHold } from "./levels";
+import {
+  getInputLevel,
+  getMeterPosition,
+  SILENT_READING,
+  updateMeterReading,
+  type MeterReading,
+} from "./levels";
 import type { AudioState } from "./state";
-
-const METER_RISE = { duration: 50, easing: Easing.linear };
-const METER_FALL = { duration: 180, easing: Easing.linear };
 
 export function useAudioState<Slice>(selector: (state: AudioState) => Slice): Slice {
   return useStore(useVenueSession().audio.store, selector);
@@ -35,29 +37,24 @@ export function useMeterValues(inputName: string): MeterValues {
 
   useFocusEffect(
     useCallback(() => {
-      let shownDb = SILENCE_DB;
-      let shownHold = NO_PEAK;
+      let shown = SILENT_READING;
 
       // Only a changed value crosses to the UI thread, so a silent input costs nothing.
-      function showLevel(levelDb: number, hold = NO_PEAK): void {
-        if (levelDb !== shownDb) {
-          levelPosition.set(
-            withTiming(getMeterPosition(levelDb), levelDb > shownDb ? METER_RISE : METER_FALL),
-          );
-        }
-        if (isActiveLevel(levelDb) !== isActiveLevel(shownDb)) isActive.set(isActiveLevel(levelDb));
-        if (hold.peakDb !== shownHold.peakDb) peakPosition.set(getMeterPosition(hold.peakDb));
-        shownDb = levelDb;
-        shownHold = hold;
+      function showReading(reading: MeterReading): void {
+        if (reading.barDb !== shown.barDb) levelPosition.set(getMeterPosition(reading.barDb));
+        if (reading.peakDb !== shown.peakDb) peakPosition.set(getMeterPosition(reading.peakDb));
+        if (reading.isActive !== shown.isActive) isActive.set(reading.isActive);
+        shown = reading;
       }
 
       const unsubscribe = audio.subscribeToLevels((levels) => {
         const { levelDb } = getInputLevel(levels, inputName);
-        showLevel(levelDb, levels.has(inputName) ? updatePeakHold(shownHold, levelDb, Date.now()) : NO_PEAK);
+        // No further event follows a drop, so a missing input cannot fall gradually.
+        showReading(levels.has(inputName) ? updateMeterReading(shown, levelDb, Date.now()) : SILENT_READING);
       });
       return () => {
         unsubscribe();
-        showLevel(SILENCE_DB);
+        showReading(SILENT_READING);
       };
     }, [audio, inputName, levelPosition, peakPosition, isActive]),
   );

@@ -5,16 +5,24 @@ import type { ObsConnection } from "../connection/obsConnection";
 /** An input is active above this level. It is also the bottom of the meter. */
 export const ACTIVE_THRESHOLD_DB = -60;
 const PEAK_HOLD_MS = 1500;
+const MAX_FALL_PER_EVENT_DB = 3;
 const SILENT_LEVEL: InputLevel = { levelDb: SILENCE_DB, preFaderDb: SILENCE_DB };
 
 export type LevelListener = (levels: InputLevels) => void;
 
-export interface PeakHold {
+export interface MeterReading {
+  barDb: number;
   peakDb: number;
-  expiresAtMs: number;
+  peakExpiresAtMs: number;
+  isActive: boolean;
 }
 
-export const NO_PEAK: PeakHold = { peakDb: SILENCE_DB, expiresAtMs: 0 };
+export const SILENT_READING: MeterReading = {
+  barDb: SILENCE_DB,
+  peakDb: SILENCE_DB,
+  peakExpiresAtMs: 0,
+  isActive: false,
+};
 
 /** An input that is missing from `levels` is silent. */
 export function getInputLevel(levels: InputLevels, inputName: string): InputLevel {
@@ -30,9 +38,12 @@ export function getMeterPosition(levelDb: number): number {
   return Math.min(1, Math.max(0, 1 - levelDb / ACTIVE_THRESHOLD_DB));
 }
 
-export function updatePeakHold(hold: PeakHold, levelDb: number, nowMs: number): PeakHold {
-  if (levelDb < hold.peakDb && nowMs < hold.expiresAtMs) return hold;
-  return { peakDb: levelDb, expiresAtMs: nowMs + PEAK_HOLD_MS };
+/** The bar rises at once and falls gradually; the peak mark holds the bar's highest point. */
+export function updateMeterReading(reading: MeterReading, levelDb: number, nowMs: number): MeterReading {
+  const barDb = Math.max(levelDb, reading.barDb - MAX_FALL_PER_EVENT_DB);
+  const isPeakHeld = barDb < reading.peakDb && nowMs < reading.peakExpiresAtMs;
+  const peak = isPeakHeld ? {} : { peakDb: barDb, peakExpiresAtMs: nowMs + PEAK_HOLD_MS };
+  return { ...reading, ...peak, barDb, isActive: isActiveLevel(levelDb) };
 }
 
 /** Returns the function that subscribes to levels. Each event is parsed once for all listeners. */
