@@ -18,6 +18,8 @@ export async function startDemoObs(host: string): Promise<FakeObs> {
   for (const [sceneName, picture] of Object.entries(SCENE_PICTURES))
     obs.pictures.setPicture(sceneName, () => picture);
   await obs.execute("SetCurrentProgramScene", { sceneName: "Sermon" });
+  // The first picture of the stage takes a second to draw; later ones are crops of it.
+  await obs.execute("GetSourceScreenshot", { sourceName: "Wide", imageFormat: "jpeg", imageWidth: 16 });
   await addDemoAudio(obs);
   return obs;
 }

@@ -79,6 +79,8 @@ export const MOTION_DURATION_MS = 200;
 export const DISABLED_OPACITY = 0.4;
 /** From this window width the tabs become a side rail. */
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
+/** Below this window height, as on a phone in landscape, screens use their low layouts. */
+export const TALL_LAYOUT_MIN_HEIGHT = 500;
 /** Forms and single-column lists are centred at this width on large screens. */
 export const MAX_CONTENT_WIDTH = 640;
 

@@ -19,5 +19,5 @@ export function SectionHeading({ title }: { title: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { textTransform: "uppercase", letterSpacing: 0.6, paddingHorizontal: GAP.xs, flexShrink: 1 },
+  heading: { textTransform: "uppercase", letterSpacing: 0.6, paddingHorizontal: GAP.xs },
 });

@@ -1,17 +1,112 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GAP, TALL_LAYOUT_MIN_HEIGHT } from "../app/theme";
+import { SectionHeading } from "../components/SectionHeading";
+import { useIsWideLayout } from "../components/useIsWideLayout";
+import { AudioMixer } from "../features/audio/AudioMixer";
+import { useHasScenes } from "../features/scenes/hooks";
+import { MonitorPair } from "../features/scenes/MonitorPair";
 import { SceneGrid } from "../features/scenes/SceneGrid";
-import { SceneGridHeader } from "../features/scenes/SceneGridHeader";
+import { SceneMonitor } from "../features/scenes/SceneMonitor";
 import { StudioModeToggle } from "../features/scenes/StudioModeToggle";
 import { TransitionBar } from "../features/scenes/TransitionBar";
+import { useSlideAddress } from "../features/slides/hooks";
+import { SlidesPanel } from "../features/slides/SlidesPanel";
 import { VenueTabLayout } from "./VenueTabLayout";
+
+function PhoneLayout(): ReactNode {
+  return (
+    <>
+      <SceneGrid header={<SceneMonitor role="program" />} />
+      <TransitionBar />
+    </>
+  );
+}
+
+function LandscapePhoneLayout(): ReactNode {
+  const hasScenes = useHasScenes();
+  return (
+    <View style={styles.columns}>
+      {hasScenes && (
+        <View style={styles.monitorColumn}>
+          <SceneMonitor role="program" style={styles.monitors} />
+          <TransitionBar />
+        </View>
+      )}
+      <SceneGrid />
+    </View>
+  );
+}
+
+function SideColumn(): ReactNode {
+  const { t } = useTranslation();
+  const hasScenes = useHasScenes();
+  const hasSlides = useSlideAddress() !== null;
+  if (!hasScenes && !hasSlides) return null;
+  return (
+    <View style={styles.sideColumn}>
+      {hasScenes && (
+        <View style={styles.sidePanel}>
+          <SectionHeading title={t("tabs.Audio")} />
+          <AudioMixer isEmbedded />
+        </View>
+      )}
+      {hasSlides && (
+        <View style={styles.sidePanel}>
+          <SlidesPanel />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** A whole service on one screen. In portrait the monitors span both columns. */
+function TabletLayout({ isPortrait }: { isPortrait: boolean }): ReactNode {
+  const monitors = useHasScenes() && (
+    <View style={styles.monitors}>
+      <MonitorPair />
+    </View>
+  );
+  return (
+    <>
+      {isPortrait && monitors}
+      <View style={styles.columns}>
+        <View style={styles.mainColumn}>
+          {!isPortrait && monitors}
+          <SceneGrid />
+          <TransitionBar />
+        </View>
+        <SideColumn />
+      </View>
+    </>
+  );
+}
+
+function ControlContent(): ReactNode {
+  const { width, height } = useWindowDimensions();
+  if (!useIsWideLayout()) return <PhoneLayout />;
+  return height < TALL_LAYOUT_MIN_HEIGHT ? (
+    <LandscapePhoneLayout />
+  ) : (
+    <TabletLayout isPortrait={height > width} />
+  );
+}
 
 export function ControlScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <VenueTabLayout title={t("tabs.Control")} headerAction={<StudioModeToggle />}>
-      <SceneGrid header={<SceneGridHeader />} />
-      <TransitionBar />
+      <ControlContent />
     </VenueTabLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
+  mainColumn: { flex: 1 },
+  monitorColumn: { width: "44%", justifyContent: "space-between", marginRight: -GAP.lg },
+  monitors: { paddingHorizontal: GAP.lg, paddingTop: GAP.md },
+  sideColumn: { width: 350, gap: GAP.md, paddingTop: GAP.md, paddingRight: GAP.lg, paddingBottom: GAP.sm },
+  sidePanel: { flex: 1, gap: GAP.sm },
+});

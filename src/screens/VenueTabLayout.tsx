@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "../app/theme";
-import { BottomBarFrame } from "../components/BottomBarFrame";
 import { HeaderBar } from "../components/HeaderBar";
 import { IconButton } from "../components/IconButton";
 import { useIsWideLayout } from "../components/useIsWideLayout";
 import { ConnectionBar } from "../features/connection/ConnectionBar";
 import { ConnectionSubtitle } from "../features/connection/ConnectionSubtitle";
-import { useConnectionState, useHasNetwork, useIsObsReady } from "../features/connection/hooks";
+import { useIsObsReady } from "../features/connection/hooks";
 import { ProgramBar } from "../features/programBar/ProgramBar";
 
 interface VenueTabLayoutProps {
@@ -19,25 +18,13 @@ interface VenueTabLayoutProps {
   children: ReactNode;
 }
 
-function BottomBar(): ReactNode {
-  const palette = usePalette();
-  const isObsReady = useIsObsReady();
-  const hasNetwork = useHasNetwork();
-  const hasFailed = useConnectionState((state) => state.failure !== null);
-  if (isObsReady) return <ProgramBar />;
-  return (
-    <BottomBarFrame backgroundColor={hasNetwork && hasFailed ? palette.dangerFill : palette.warningFill}>
-      <ConnectionBar />
-    </BottomBarFrame>
-  );
-}
-
 /** The frame of every tab: the header with the connection state, the content, and the bottom bar. */
 export function VenueTabLayout({ title, headerAction, children }: VenueTabLayoutProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const palette = usePalette();
+  const isObsReady = useIsObsReady();
   const paddingRight = useIsWideLayout() ? insets.right : 0;
   return (
     <View style={styles.fill}>
@@ -56,7 +43,7 @@ export function VenueTabLayout({ title, headerAction, children }: VenueTabLayout
         />
       </View>
       <View style={[styles.fill, { paddingRight }]}>{children}</View>
-      <BottomBar />
+      {isObsReady ? <ProgramBar /> : <ConnectionBar />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useVenueSession } from "../../app/providers/sessionContext";
 import { GAP, PROGRAM_BAR_HEIGHT, TONES, usePalette, type Tone } from "../../app/theme";
 import { AppText, COMPACT_FONT_SCALE } from "../../components/AppText";
+import { BottomBarFrame } from "../../components/BottomBarFrame";
 import { Button } from "../../components/Button";
 import { Icon, type IconName } from "../../components/Icon";
 import { useConnectionState, useHasNetwork } from "./hooks";
@@ -47,18 +48,20 @@ export function ConnectionBar(): ReactNode {
   };
 
   return (
-    <View style={[styles.bar, { backgroundColor: usePalette()[fill] }]}>
-      <Icon name={icon} size={22} color={color} />
-      <View role="alert" aria-live="polite" accessible style={styles.texts}>
-        <AppText {...textProps} color={color} isBold>
-          {title}
-        </AppText>
-        <AppText {...textProps} variant="caption">
-          {detail}
-        </AppText>
+    <BottomBarFrame backgroundColor={usePalette()[fill]}>
+      <View style={styles.bar}>
+        <Icon name={icon} size={22} color={color} />
+        <View role="alert" aria-live="polite" accessible style={styles.texts}>
+          <AppText {...textProps} color={color} isBold>
+            {title}
+          </AppText>
+          <AppText {...textProps} variant="caption">
+            {detail}
+          </AppText>
+        </View>
+        {state.failure && <Button title={t("common.retry")} onPress={obs.retry} style={styles.retry} />}
       </View>
-      {state.failure && <Button title={t("common.retry")} onPress={obs.retry} style={styles.retry} />}
-    </View>
+    </BottomBarFrame>
   );
 }
 

@@ -1,9 +1,18 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from "react-native";
+import {
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScaledSize,
+  type ViewToken,
+} from "react-native";
 import { useVenueSession } from "../../app/providers/sessionContext";
-import { GAP } from "../../app/theme";
+import { GAP, TALL_LAYOUT_MIN_HEIGHT } from "../../app/theme";
+import { COMPACT_FONT_SCALE } from "../../components/AppText";
+import { SectionHeading } from "../../components/SectionHeading";
 import { StateMessage } from "../../components/StateMessage";
 import { ObsPendingMessage } from "../connection/ObsPendingMessage";
 import { useSceneState, useThumbnailRefresh } from "./hooks";
@@ -14,14 +23,15 @@ const TILE_GAP = 10;
 const INITIAL_ROW_COUNT = 4;
 const VIEWABILITY = { itemVisiblePercentThreshold: 1 };
 
-function getColumnCount(gridWidth: number): number {
-  const minTileWidth = gridWidth < 480 ? 100 : 140;
+function getColumnCount(gridWidth: number, window: ScaledSize): number {
+  const isTablet = Math.min(window.width, window.height) >= TALL_LAYOUT_MIN_HEIGHT;
+  const minTileWidth = isTablet || window.fontScale > COMPACT_FONT_SCALE ? 150 : 100;
   return Math.max(2, Math.floor((gridWidth + TILE_GAP) / (minTileWidth + TILE_GAP)));
 }
 
 interface SceneGridProps {
   /** Scrolls with the tiles, above them. */
-  header: ReactElement;
+  header?: ReactNode;
 }
 
 export function SceneGrid({ header }: SceneGridProps): ReactNode {
@@ -31,7 +41,7 @@ export function SceneGrid({ header }: SceneGridProps): ReactNode {
   const window = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
   const gridWidth = (measuredWidth ?? window.width) - 2 * GAP.lg;
-  const columnCount = getColumnCount(gridWidth);
+  const columnCount = getColumnCount(gridWidth, window);
   const tileWidth = (gridWidth - TILE_GAP * (columnCount - 1)) / columnCount;
 
   // Until the list reports what is on screen, the first rows are.
@@ -66,7 +76,12 @@ export function SceneGrid({ header }: SceneGridProps): ReactNode {
         windowSize={5}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={handleViewableItems}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            <SectionHeading title={t("scenes.heading")} />
+          </View>
+        }
         columnWrapperStyle={styles.row}
         contentContainerStyle={styles.content}
       />
@@ -77,5 +92,6 @@ export function SceneGrid({ header }: SceneGridProps): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingHorizontal: GAP.lg, paddingTop: GAP.md },
+  header: { gap: GAP.md, paddingBottom: GAP.sm },
   row: { gap: TILE_GAP, paddingBottom: TILE_GAP },
 });

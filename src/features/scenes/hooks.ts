@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useVenueSession } from "../../app/providers/sessionContext";
 import { usePictureRefresh } from "../pictures/hooks";
 import { useSetting } from "../settings/hooks";
-import { selectPreviewScene, selectProgramScene, type SceneState } from "./state";
+import { selectPreviewScene, selectProgramScene, selectSceneNames, type SceneState } from "./state";
 
 const THUMBNAIL_WIDTH = 256;
 const THUMBNAIL_INTERVAL_MS = 8000;
@@ -16,6 +16,10 @@ export function useSceneState<Slice>(selector: (state: SceneState) => Slice): Sl
 /** False while scene controls must be greyed out. */
 export function useAreScenesReady(): boolean {
   return useSceneState((state) => state.isCurrent);
+}
+
+export function useHasScenes(): boolean {
+  return useSceneState((state) => selectSceneNames(state).length > 0);
 }
 
 /** Returns the scene that has `role`, and keeps its picture fresh at the user's refresh rate. */
