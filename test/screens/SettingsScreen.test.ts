@@ -3,6 +3,7 @@ import { TextInput } from "react-native";
 import { PALETTES } from "../../src/app/theme";
 import { loadSettings } from "../../src/features/settings/storage";
 import { launchApp, openVenue, press } from "../support/app";
+import { beginGesture } from "../support/cameraTab";
 import { createTestDevice } from "../support/testDevice";
 
 async function openAppSettings() {
@@ -55,6 +56,19 @@ describe("preferences", () => {
       expect((await loadSettings(device.database)).pictureIntervalMs).toBe(expectedMs);
     },
   );
+
+  test("thumbnail refresh: a drag saves the nearest half second", async () => {
+    const { device } = await openAppSettings();
+    // The thumb is 26 pt wide, which leaves 450 pt for the range of 4500 ms.
+    fireEvent(screen.getByLabelText("Thumbnail refresh"), "layout", {
+      nativeEvent: { layout: { width: 476 } },
+    });
+    const gesture = await beginGesture("Thumbnail refresh", { translationX: 140, translationY: 0 });
+    await screen.findByText("2.5 s");
+    gesture.release();
+
+    await waitFor(async () => expect((await loadSettings(device.database)).pictureIntervalMs).toBe(2500));
+  });
 
   test("Dark applies the dark palette", async () => {
     await openAppSettings();

@@ -6,6 +6,7 @@ import {
   backgroundAndResume,
   chooseVenueAction,
   enterPin,
+  expectKeypadUntilPin,
   KEYPAD_TITLE,
   launchWithLockedVenue,
   openLockedVenue,
@@ -13,12 +14,6 @@ import {
 } from "../support/lock";
 import { createTestDevice } from "../support/testDevice";
 import { startTestObs } from "../support/testObs";
-
-async function expectKeypadUntilPin() {
-  expect(await screen.findByText(KEYPAD_TITLE)).toBeOnTheScreen();
-  await enterPin();
-  await waitUntilGone(KEYPAD_TITLE);
-}
 
 describe("guarded routes", () => {
   test("the Settings tab needs the PIN", async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { saveProfile } from "../../src/features/profiles/storage";
 import { launchApp, openVenue, press } from "./app";
 import { buildProfile } from "./builders";
@@ -10,6 +10,12 @@ export const KEYPAD_TITLE = "Enter the PIN";
 export async function enterPin(pin = PIN) {
   await screen.findByLabelText("0 of 4 digits entered");
   for (const digit of pin) await press(digit);
+}
+
+export async function expectKeypadUntilPin() {
+  expect(await screen.findByText(KEYPAD_TITLE)).toBeOnTheScreen();
+  await enterPin();
+  await waitFor(() => expect(screen.queryAllByText(KEYPAD_TITLE).length).toBe(0));
 }
 
 export function openLockedVenue(options = {}) {
