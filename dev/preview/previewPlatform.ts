@@ -47,6 +47,7 @@ export function createPreviewPlatform(isPersistent: boolean): {
       },
       playHaptic() {},
       setKeepAwake() {},
+      setAppearance() {},
       getLanguageTags: () => [...navigator.languages],
       appVersion: appConfig.expo.version,
     },

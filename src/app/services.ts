@@ -45,6 +45,7 @@ export async function createServices(platform: DevicePlatform, i18n: I18n): Prom
   const database = await openDatabase(platform);
   const storedSettings = await loadSettings(database);
   const toasts = createToasts();
+  let isDisposed = false;
   const core: CoreServices = {
     platform,
     database,
@@ -55,6 +56,8 @@ export async function createServices(platform: DevicePlatform, i18n: I18n): Prom
     toasts,
     dialogs: createDialogs(),
     reportFailure(message) {
+      // Closing the app's connections rejects pending commands, and nothing is left to show their failure.
+      if (isDisposed) return;
       if (toasts.store.getState().toast?.message !== message) platform.playHaptic("failure");
       toasts.show(message);
     },
@@ -62,11 +65,12 @@ export async function createServices(platform: DevicePlatform, i18n: I18n): Prom
   const sessions = createSessionManager(core);
   const lock = createOperatorLock(core);
 
-  function applyLanguage({ language }: Settings): void {
+  function applyPreferences({ appearance, language }: Settings): void {
+    platform.setAppearance(appearance);
     const nextLanguage = selectLanguage(language, platform.getLanguageTags());
     if (nextLanguage !== i18n.language) void i18n.changeLanguage(nextLanguage);
   }
-  applyLanguage(storedSettings);
+  applyPreferences(storedSettings);
 
   function applyKeepAwake(): void {
     const isVenueOpen = sessions.store.getState().session !== null;
@@ -76,7 +80,7 @@ export async function createServices(platform: DevicePlatform, i18n: I18n): Prom
   const subscriptions = [
     sessions.store.subscribe(applyKeepAwake),
     core.settings.subscribe(applyKeepAwake),
-    core.settings.subscribe(applyLanguage),
+    core.settings.subscribe(applyPreferences),
     platform.network.subscribe((status) => core.deviceStatus.setState(status)),
     platform.lifecycle.subscribe((lifecycle) => core.deviceStatus.setState({ lifecycle })),
   ];
@@ -86,6 +90,7 @@ export async function createServices(platform: DevicePlatform, i18n: I18n): Prom
     sessions,
     lock,
     dispose() {
+      isDisposed = true;
       sessions.close();
       subscriptions.forEach((unsubscribe) => unsubscribe());
       lock.dispose();

@@ -64,6 +64,8 @@ export interface DevicePlatform {
   localNetworkPermission: LocalNetworkPermission;
   playHaptic(kind: HapticKind): void;
   setKeepAwake(isEnabled: boolean): void;
+  /** Applies to what the system draws for the app, such as the keyboard and the share sheet. */
+  setAppearance(appearance: "system" | "light" | "dark"): void;
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
   appVersion: string;

@@ -28,7 +28,7 @@ export async function typeText(label: string, text: string) {
 }
 
 export async function waitUntilGone(text: string | RegExp) {
-  await waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 /** Saves a venue that points at `obs`, and returns its id. */

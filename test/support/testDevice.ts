@@ -31,7 +31,7 @@ async function openSqlJs(databaseFile?: Uint8Array) {
 export async function createTestDevice({ languageTags = ["en-US"], databaseFile = undefined } = {}) {
   const connection = await openSqlJs(databaseFile);
   const secrets = new Map<string, string>();
-  const log = { destinations: [], udpBindings: [], haptics: [], isKeptAwake: false };
+  const log = { destinations: [], udpBindings: [], haptics: [], isKeptAwake: false, appearance: null };
 
   // Tests run in parallel, so each device gets an ephemeral port whatever port the app asks for.
   async function bindUdp(requestedPort, handlers) {
@@ -54,6 +54,7 @@ export async function createTestDevice({ languageTags = ["en-US"], databaseFile 
     crypto: nodeCryptography,
     playHaptic: (kind) => log.haptics.push(kind),
     setKeepAwake: (isEnabled) => (log.isKeptAwake = isEnabled),
+    setAppearance: (appearance) => (log.appearance = appearance),
     getLanguageTags: () => languageTags,
     appVersion: "1.0.0",
   };

@@ -1,5 +1,6 @@
 import Constants from "expo-constants";
 import { getLocales } from "expo-localization";
+import { Appearance } from "react-native";
 import type { DevicePlatform } from "../types";
 import { cryptography } from "./cryptography";
 import { playHaptic } from "./haptics";
@@ -30,6 +31,8 @@ export function createNativePlatform(): DevicePlatform {
     localNetworkPermission,
     playHaptic,
     setKeepAwake,
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     appVersion: Constants.expoConfig?.version ?? "",
   };
