@@ -2,6 +2,7 @@ import { listProfiles, saveProfile } from "../../src/features/profiles/storage";
 import type { Database } from "../../src/shared/database/database";
 import { DEMO_HOST, DEMO_OBS_PASSWORD, DEMO_PORTS } from "./addresses";
 import { seedDemoCameras } from "./seedDemoCameras";
+import { seedDemoCues } from "./seedDemoCues";
 import { seedDemoProjectors } from "./seedDemoProjectors";
 
 export const DEMO_VENUE_NAME = "Main Hall";
@@ -22,4 +23,5 @@ export async function seedDemoVenue(database: Database): Promise<void> {
   });
   await seedDemoCameras(database, profileId);
   await seedDemoProjectors(database, profileId);
+  await seedDemoCues(database, profileId);
 }

@@ -8,6 +8,8 @@ import { createOutputController, type OutputController } from "../features/outpu
 import { createCameraController, type CameraController } from "../features/cameras/controller";
 import { createSlideController, type SlideController } from "../features/slides/controller";
 import { createProjectorController, type ProjectorController } from "../features/projectors/controller";
+import { createCueController, type CueController } from "../features/cues/controller";
+import { createObsToolsController, type ObsToolsController } from "../features/obsTools/controller";
 import type { CoreServices } from "./services";
 
 /** What a feature's controller is created from. */
@@ -20,15 +22,21 @@ export interface SessionScope {
   onDispose(cleanup: () => void): void;
 }
 
-/** Every connection, timer and piece of state of the open venue. */
-export interface VenueSession extends Pick<SessionScope, "profileId" | "profile" | "obs"> {
-  pictures: PictureController;
+/** The controllers that a cue can command. */
+export interface VenueDevices {
   scenes: SceneController;
   audio: AudioController;
-  output: OutputController;
   cameras: CameraController;
   slides: SlideController;
   projectors: ProjectorController;
+}
+
+/** Every connection, timer and piece of state of the open venue. */
+export interface VenueSession extends VenueDevices, Pick<SessionScope, "profileId" | "profile" | "obs"> {
+  pictures: PictureController;
+  output: OutputController;
+  obsTools: ObsToolsController;
+  cues: CueController;
   dispose(): void;
 }
 
@@ -43,17 +51,23 @@ export function createVenueSession(services: CoreServices, initialProfile: Profi
     onDispose: (cleanup) => void cleanups.push(cleanup),
   };
 
-  return {
-    profileId: scope.profileId,
-    profile: scope.profile,
-    obs,
+  const devices: VenueDevices = {
     scenes: createSceneController(obs),
-    pictures: createPictureController(obs),
     audio: createAudioController(scope),
-    output: createOutputController(scope),
     cameras: createCameraController(scope),
     slides: createSlideController(scope),
     projectors: createProjectorController(scope),
+  };
+
+  return {
+    ...devices,
+    profileId: scope.profileId,
+    profile: scope.profile,
+    obs,
+    pictures: createPictureController(obs),
+    output: createOutputController(scope),
+    obsTools: createObsToolsController(scope),
+    cues: createCueController(scope, devices),
     dispose() {
       cleanups.forEach((cleanup) => cleanup());
       obs.dispose();

@@ -6,21 +6,31 @@ import {
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { AppSettingsScreen } from "../../screens/AppSettingsScreen";
-import { AudioVisibilityScreen } from "../../screens/AudioVisibilityScreen";
 import { AudioFiltersScreen } from "../../screens/AudioFiltersScreen";
-import { CameraListScreen } from "../../screens/CameraListScreen";
+import { AudioVisibilityScreen } from "../../screens/AudioVisibilityScreen";
 import { CameraEditorScreen } from "../../screens/CameraEditorScreen";
+import { CameraListScreen } from "../../screens/CameraListScreen";
 import { CameraOptionsScreen } from "../../screens/CameraOptionsScreen";
-import { CameraPresetEditorScreen } from "../../screens/CameraPresetEditorScreen";
 import { CameraPositionEditorScreen } from "../../screens/CameraPositionEditorScreen";
-import { SlideServiceScreen } from "../../screens/SlideServiceScreen";
-import { ProjectorListScreen } from "../../screens/ProjectorListScreen";
-import { ProjectorEditorScreen } from "../../screens/ProjectorEditorScreen";
+import { CameraPresetEditorScreen } from "../../screens/CameraPresetEditorScreen";
+import { CueEditorScreen } from "../../screens/CueEditorScreen";
+import { CueListScreen } from "../../screens/CueListScreen";
 import { FullScreenPictureScreen } from "../../screens/FullScreenPictureScreen";
 import { LocalNetworkPermissionScreen } from "../../screens/LocalNetworkPermissionScreen";
 import { LockPinScreen } from "../../screens/LockPinScreen";
+import { MediaInputsScreen } from "../../screens/MediaInputsScreen";
+import { OutputToolsScreen } from "../../screens/OutputToolsScreen";
 import { ProfileEditorScreen } from "../../screens/ProfileEditorScreen";
 import { ProfilesScreen } from "../../screens/ProfilesScreen";
+import { ProjectorEditorScreen } from "../../screens/ProjectorEditorScreen";
+import { ProjectorListScreen } from "../../screens/ProjectorListScreen";
+import { SceneCollectionsScreen } from "../../screens/SceneCollectionsScreen";
+import { SceneSourcesScreen } from "../../screens/SceneSourcesScreen";
+import { SceneVisibilityScreen } from "../../screens/SceneVisibilityScreen";
+import { ShareVenueScreen } from "../../screens/ShareVenueScreen";
+import { SlideServiceScreen } from "../../screens/SlideServiceScreen";
+import { TransitionOptionsScreen } from "../../screens/TransitionOptionsScreen";
+import { VenueCheckScreen } from "../../screens/VenueCheckScreen";
 import { useServices } from "../providers/servicesContext";
 import { PALETTES, usePalette } from "../theme";
 import {
@@ -76,10 +86,16 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="CameraOptions" component={CameraOptionsScreen} />
           <Stack.Screen name="CameraPositionEditor" component={CameraPositionEditorScreen} />
           <Stack.Screen name="SlideService" component={SlideServiceScreen} />
+          <Stack.Screen name="VenueCheck" component={VenueCheckScreen} />
+          <Stack.Screen name="SceneSources" component={SceneSourcesScreen} />
+          <Stack.Screen name="TransitionOptions" component={TransitionOptionsScreen} />
+          <Stack.Screen name="MediaInputs" component={MediaInputsScreen} />
+          <Stack.Screen name="OutputTools" component={OutputToolsScreen} />
         </Stack.Group>
         {/* The operator lock guards every route in the two groups below. */}
         <Stack.Group screenLayout={renderProfileSetupRoute} screenOptions={SHEET}>
           <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+          <Stack.Screen name="ShareVenue" component={ShareVenueScreen} />
         </Stack.Group>
         <Stack.Group screenLayout={renderVenueSetupRoute} screenOptions={SHEET}>
           <Stack.Screen name="AudioVisibility" component={AudioVisibilityScreen} />
@@ -89,6 +105,10 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="ProjectorList" component={ProjectorListScreen} />
           <Stack.Screen name="ProjectorEditor" component={ProjectorEditorScreen} />
           <Stack.Screen name="LockPin" component={LockPinScreen} />
+          <Stack.Screen name="CueList" component={CueListScreen} />
+          <Stack.Screen name="CueEditor" component={CueEditorScreen} />
+          <Stack.Screen name="SceneVisibility" component={SceneVisibilityScreen} />
+          <Stack.Screen name="SceneCollections" component={SceneCollectionsScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

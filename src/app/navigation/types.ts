@@ -29,6 +29,16 @@ export type RootStackParams = {
   ProjectorList: undefined;
   ProjectorEditor: { projectorId?: string };
   LockPin: undefined;
+  VenueCheck: undefined;
+  SceneSources: undefined;
+  TransitionOptions: undefined;
+  MediaInputs: undefined;
+  OutputTools: undefined;
+  CueList: undefined;
+  CueEditor: { cueId?: string };
+  SceneVisibility: undefined;
+  SceneCollections: undefined;
+  ShareVenue: { profileId: string };
 };
 
 export type RouteProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;

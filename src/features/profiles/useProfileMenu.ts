@@ -29,12 +29,14 @@ export function useProfileMenu(): (profile: Profile) => Promise<void> {
       title: profile.name,
       choices: [
         { id: "edit", label: t("common.edit"), icon: "create-outline" },
+        { id: "share", label: t("sharing.shareVenue"), icon: "share-outline" },
         { id: "duplicate", label: t("profiles.duplicate"), icon: "copy-outline" },
         { id: "delete", label: t("common.delete"), icon: "trash-outline", isDestructive: true },
       ],
     });
     if (choice === null) return;
     if (choice === "edit") return navigation.navigate("ProfileEditor", { profileId: profile.id });
+    if (choice === "share") return navigation.navigate("ShareVenue", { profileId: profile.id });
     try {
       await (choice === "duplicate" ? authorizeAndDuplicate(profile) : confirmAndDelete(profile));
       await sessions.reloadProfiles();

@@ -44,6 +44,24 @@ export function VenueSettings(): ReactNode {
         detail={t("settings.audioVisibilityDetail")}
         onPress={() => navigation.navigate("AudioVisibility")}
       />
+      <ListRow
+        icon="grid-outline"
+        title={t("settings.sceneVisibility")}
+        detail={t("settings.sceneVisibilityDetail")}
+        onPress={() => navigation.navigate("SceneVisibility")}
+      />
+      <ListRow
+        icon="flash-outline"
+        title={t("settings.cues")}
+        detail={t("settings.cuesDetail")}
+        onPress={() => navigation.navigate("CueList")}
+      />
+      <ListRow
+        icon="share-outline"
+        title={t("sharing.shareVenue")}
+        detail={t("settings.shareDetail")}
+        onPress={() => navigation.navigate("ShareVenue", { profileId })}
+      />
     </RowGroup>
   );
 }

@@ -2,6 +2,8 @@ import { createProfileTables } from "./001-profiles";
 import { createAudioTables } from "./002-audio";
 import { createCameraTables } from "./003-cameras";
 import { createProjectorTables } from "./004-projectors";
+import { createCueTables } from "./005-cues";
+import { createSceneTables } from "./006-scenes";
 
 /**
  * The script at index N raises `PRAGMA user_version` from N to N + 1. A released script never changes.
@@ -14,4 +16,6 @@ export const MIGRATIONS: readonly string[] = [
   createAudioTables,
   createCameraTables,
   createProjectorTables,
+  createCueTables,
+  createSceneTables,
 ];

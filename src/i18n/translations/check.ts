@@ -1,0 +1,3 @@
+export const en = { title: "Pre-service check" };
+
+export const es: typeof en = { title: "Revisión previa" };

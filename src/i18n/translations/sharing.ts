@@ -1,0 +1,3 @@
+export const en = { shareVenue: "Share venue" };
+
+export const es: typeof en = { shareVenue: "Compartir sede" };

@@ -1,0 +1,1 @@
+export const createSceneTables = "SELECT 1";
