@@ -1,0 +1,4 @@
+import { defineOpenLpChecks } from "../../acceptance/openLpChecks";
+import { startRealOpenLp } from "../../support/realOpenLp";
+
+defineOpenLpChecks(startRealOpenLp);
