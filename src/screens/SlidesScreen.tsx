@@ -9,15 +9,16 @@ import { ServiceList } from "../features/slides/ServiceList";
 import { SlidesPanel } from "../features/slides/SlidesPanel";
 import { VenueTabLayout } from "./VenueTabLayout";
 
-/** Lower windows, such as a phone in landscape, get the compact panel. */
-const MIN_FULL_PANEL_HEIGHT = 500;
+/** Lower windows, such as a small phone or one in landscape, get the compact panel. */
+const MIN_FULL_PANEL_HEIGHT = 640;
 
 export function SlidesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const hasService = useSlideState((state) => Boolean(state.snapshot?.serviceItems));
-  const hasServiceColumn = hasService && width >= WIDE_LAYOUT_MIN_WIDTH;
+  const isCompact = height < MIN_FULL_PANEL_HEIGHT;
+  const hasServiceColumn = hasService && !isCompact && width >= WIDE_LAYOUT_MIN_WIDTH;
   const serviceButton = (
     <IconButton icon="list" label={t("slides.service")} onPress={() => navigation.navigate("SlideService")} />
   );
@@ -26,7 +27,7 @@ export function SlidesScreen(): ReactNode {
     <VenueTabLayout title={t("tabs.Slides")} headerAction={hasService && !hasServiceColumn && serviceButton}>
       <View style={styles.columns}>
         <View style={styles.panel}>
-          <SlidesPanel isCompact={height < MIN_FULL_PANEL_HEIGHT} />
+          <SlidesPanel isCompact={isCompact} />
         </View>
         {hasServiceColumn && (
           <View style={styles.service}>

@@ -18,8 +18,8 @@ export async function callOpenLp(port: number, route: string, body = undefined, 
 export async function readPushState(port: number) {
   const { json: system } = await callOpenLp(port, "core/system");
   const socket = new WebSocket(`ws://127.0.0.1:${system.websocket_port}`);
-  const [frame, isBinary] = await once(socket, "message");
+  const [frame] = await once(socket, "message");
   socket.close();
   await once(socket, "close");
-  return { ...JSON.parse(String(frame)).results, isBinary };
+  return JSON.parse(String(frame)).results;
 }

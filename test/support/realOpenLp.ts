@@ -86,16 +86,27 @@ export async function startRealOpenLp({ password = undefined, isLive = true } = 
   const [firstItem] = await waitUntil(async () => {
     const { json: items } = await callOpenLp(port, "service/items");
     if (items.length < TEST_SERVICE.length) throw new Error("OpenLP has not loaded the service");
-    await readPushState(port);
     return items;
   }, STARTUP_TIMEOUT_MS);
+  const login = await callOpenLp(port, "core/login", { username: "openlp", password: password ?? "" });
+  const sendCommand = (route, body) => callOpenLp(port, route, body, login.json?.token);
 
+  async function requireState(fieldName: string, expectedValue: unknown) {
+    const value = (await readPushState(port))[fieldName];
+    if (value !== expectedValue)
+      throw new Error(`OpenLP reports ${fieldName} ${value}, not ${expectedValue}`);
+  }
+
+  // The API answers before OpenLP pushes changes, so an idempotent command is repeated until one arrives.
+  await waitUntil(async () => {
+    await sendCommand("core/display", { display: "blank" });
+    await requireState("blank", true);
+  }, STARTUP_TIMEOUT_MS);
+  await sendCommand("core/display", { display: "show" });
+  await waitUntil(() => requireState("blank", false));
   if (isLive) {
-    const login = await callOpenLp(port, "core/login", { username: "openlp", password: password ?? "" });
-    await callOpenLp(port, "service/show", { id: firstItem.id }, login.json?.token);
-    await waitUntil(async () => {
-      if ((await readPushState(port)).item !== firstItem.id) throw new Error("The first item is not live");
-    }, STARTUP_TIMEOUT_MS);
+    await sendCommand("service/show", { id: firstItem.id });
+    await waitUntil(() => requireState("item", firstItem.id));
   }
   return { port, stop: () => program.kill() };
 }

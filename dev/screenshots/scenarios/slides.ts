@@ -30,7 +30,6 @@ export const captureOpenLp: Scenario = async ({ t, page, venue, openVenue, find,
   const slides = Array.from({ length: 200 }, (_, index) => ({ text: `${index + 1}. ${title}` }));
   const items = loadItems([{ title, plugin: "custom", slides }, ...openLp.state.items]);
   openLp.update({ items, liveItem: items[0], slideIndex: 149 });
-  await find(t("slides.slide", { number: 150 })).waitFor();
   await capture("long-item");
   openLp.setPassword("demo-password");
   await find(t("slides.problem.loginMissing.title")).waitFor();

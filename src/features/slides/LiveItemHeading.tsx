@@ -16,12 +16,23 @@ export function LiveItemHeading({ item, isCompact }: { item: LiveItem; isCompact
   const program = useSlideState((state) => state.snapshot?.program);
   const nextItem = useSlideState(selectNextItem);
   const title = item.title || t("slides.untitled");
-  if (isCompact) return <SectionHeading title={title} />;
-
   const position =
     liveIndex === null || item.isExcerpt
       ? program
       : t("slides.position", { number: liveIndex + 1, total: item.slides.length });
+
+  if (isCompact) {
+    return (
+      <View style={[styles.row, styles.compactRow]}>
+        <View style={styles.texts}>
+          <SectionHeading title={title} />
+        </View>
+        <AppText variant="caption" color="textMuted" isTabular aria-live="polite">
+          {position}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
       <IconWell name={ITEM_ICONS[item.kind]} />
@@ -39,5 +50,6 @@ export function LiveItemHeading({ item, isCompact }: { item: LiveItem; isCompact
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: GAP.md },
+  compactRow: { paddingRight: GAP.xs },
   texts: { flex: 1 },
 });

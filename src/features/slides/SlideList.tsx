@@ -1,6 +1,6 @@
 import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useVenueSession } from "../../app/providers/sessionContext";
 import { DISABLED_OPACITY, GAP } from "../../app/theme";
 import { Button } from "../../components/Button";
@@ -10,6 +10,9 @@ import { useCanControlSlides, useSlideFailureToast, useSlideState } from "./hook
 import { SlideRow, type SlideRole } from "./SlideRow";
 import { selectIsBlank, selectNextItem } from "./state";
 import { useLiveSlideScroll } from "./useLiveSlideScroll";
+
+/** Pictures load within this many rows of the first visible one, which bounds memory and requests. */
+const PICTURE_RANGE = 10;
 
 /** OpenLP's Next stops at an item's last slide; this button goes on from there. */
 function NextItemButton({ isEmphasized }: { isEmphasized: boolean }): ReactNode {
@@ -39,7 +42,8 @@ export function SlideList({ item }: { item: LiveItem }): ReactNode {
   const isBlank = useSlideState(selectIsBlank);
   const canControl = useCanControlSlides();
   const toastOnFailure = useSlideFailureToast();
-  const scrollProps = useLiveSlideScroll(liveIndex, item.slides.length);
+  const { scrollViewProps, recordRowLayout, firstVisibleIndex } = useLiveSlideScroll(liveIndex);
+  const slideCount = item.slides.length;
   const showSlide = useCallback(
     (index: number) => toastOnFailure(slides.showSlide(index)),
     [slides, toastOnFailure],
@@ -51,37 +55,45 @@ export function SlideList({ item }: { item: LiveItem }): ReactNode {
   }
 
   return (
-    <FlatList
-      {...scrollProps}
-      data={item.slides}
-      keyExtractor={(_slide, index) => String(index)}
-      renderItem={({ item: slide, index }) => (
-        <SlideRow
-          slide={slide}
-          index={index}
-          role={getRole(index)}
-          isNumbered={!item.isExcerpt}
-          disabled={!canControl}
-          onSelect={showSlide}
-        />
-      )}
-      windowSize={7}
-      ListEmptyComponent={<Callout tone="neutral" title={t("slides.noSlides")} />}
-      ListFooterComponent={
-        item.isExcerpt ? (
-          <Callout tone="neutral" title={t("slides.excerptTitle")} message={t("slides.excerptMessage")} />
-        ) : (
-          <NextItemButton isEmphasized={liveIndex === null || liveIndex === item.slides.length - 1} />
-        )
-      }
+    // Not virtualized: rows differ in height, and scrolling to the live one needs its exact offset.
+    <ScrollView
+      {...scrollViewProps}
       // Rows dim themselves while disabled.
       style={!isCurrent && canControl && styles.stale}
       contentContainerStyle={styles.content}
-    />
+    >
+      {item.slides.map((slide, index) => (
+        <View key={index} onLayout={(event) => recordRowLayout(index, event)}>
+          <SlideRow
+            slide={slide}
+            index={index}
+            role={getRole(index)}
+            isNumbered={!item.isExcerpt}
+            isPictureLoaded={
+              slide.pictureUri !== null && Math.abs(index - firstVisibleIndex) <= PICTURE_RANGE
+            }
+            disabled={!canControl}
+            onSelect={showSlide}
+          />
+        </View>
+      ))}
+      <View
+        key={`after ${slideCount}`}
+        onLayout={(event) => recordRowLayout(slideCount, event)}
+        style={styles.footer}
+      >
+        {slideCount === 0 && <Callout tone="neutral" title={t("slides.noSlides")} />}
+        {item.isExcerpt && (
+          <Callout tone="neutral" title={t("slides.excerptTitle")} message={t("slides.excerptMessage")} />
+        )}
+        <NextItemButton isEmphasized={liveIndex === null || liveIndex === slideCount - 1} />
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: 10 },
+  footer: { gap: GAP.sm, paddingBottom: GAP.sm },
   stale: { opacity: DISABLED_OPACITY },
 });

@@ -24,12 +24,13 @@ interface SlideRowProps {
   role: SlideRole;
   /** False in an excerpt, whose indexes are not slide numbers and whose rows cannot be shown. */
   isNumbered: boolean;
+  isPictureLoaded: boolean;
   disabled: boolean;
   onSelect(index: number): void;
 }
 
 export const SlideRow = memo(function SlideRow(props: SlideRowProps): ReactNode {
-  const { slide, index, role, isNumbered, disabled, onSelect } = props;
+  const { slide, index, role, isNumbered, isPictureLoaded, disabled, onSelect } = props;
   const { t } = useTranslation();
   const palette = usePalette();
   const isCurrent = role === "live" || role === "blank";
@@ -60,7 +61,7 @@ export const SlideRow = memo(function SlideRow(props: SlideRowProps): ReactNode 
         {slide.pictureUri !== null && (
           // A ProPresenter thumbnail keeps its URL when the slide is edited, so it is not cached.
           <Image
-            source={{ uri: slide.pictureUri }}
+            source={isPictureLoaded ? { uri: slide.pictureUri } : null}
             cachePolicy="none"
             contentFit="contain"
             testID={`slide picture ${index + 1}`}
@@ -71,6 +72,7 @@ export const SlideRow = memo(function SlideRow(props: SlideRowProps): ReactNode 
           <AppText
             variant={slide.pictureUri === null ? "body" : "caption"}
             color={isCurrent ? "text" : "textMuted"}
+            style={slide.pictureUri === null && styles.text}
           >
             {slide.text}
           </AppText>
@@ -103,9 +105,18 @@ export const SlideRow = memo(function SlideRow(props: SlideRowProps): ReactNode 
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: "row", gap: GAP.sm, padding: 14, borderRadius: CORNER.lg },
-  tag: { width: 58, alignItems: "flex-start", paddingTop: 2 },
+  row: {
+    minHeight: 56,
+    flexDirection: "row",
+    gap: 6,
+    paddingVertical: 14,
+    paddingHorizontal: GAP.md,
+    borderRadius: CORNER.lg,
+  },
+  tag: { width: 56, alignItems: "flex-start", paddingTop: 2 },
   body: { flex: 1, gap: GAP.xs },
+  // At 15 pt a typical line of a hymn fits a phone without wrapping.
+  text: { fontSize: 15 },
   picture: { width: "100%", maxWidth: 240, aspectRatio: 16 / 9, borderRadius: CORNER.sm },
   border: { position: "absolute", inset: 0, borderRadius: CORNER.lg, pointerEvents: "none" },
 });

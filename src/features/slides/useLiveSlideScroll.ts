@@ -1,52 +1,56 @@
-import { useCallback, useEffect, useRef, type RefObject } from "react";
-import type { FlatList, FlatListProps, ViewToken } from "react-native";
+import { useCallback, useEffect, useRef, useState, type RefObject } from "react";
+import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import type { Slide } from "../../protocols/slides/types";
+import { getRevealOffset, type Span } from "./scrollOffset";
 
-const VIEWABILITY = { itemVisiblePercentThreshold: 100 };
-/** Leaves more room below the live slide than above it. */
-const LIVE_VIEW_POSITION = 0.2;
-const MEASURE_DELAY_MS = 100;
+const SCROLL_EVENT_INTERVAL_MS = 50;
 
-type ScrollProps = Partial<FlatListProps<Slide>> & { ref: RefObject<FlatList<Slide> | null> };
+interface LiveSlideScroll {
+  scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  /** Call for each direct child of the scroll view. What follows the slides has the index after the last. */
+  recordRowLayout(index: number, event: LayoutChangeEvent): void;
+  firstVisibleIndex: number;
+}
 
-/** Returns the FlatList props that keep the live slide and the one after it in view. */
-export function useLiveSlideScroll(liveIndex: number | null, slideCount: number): ScrollProps {
-  const listRef = useRef<FlatList<Slide>>(null);
-  const visibleIndexes = useRef<(number | null)[]>([]);
-  const retryTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const animated = !useReducedMotion();
+/** Keeps the live slide and the row after it in view, also when the list is resized. */
+export function useLiveSlideScroll(liveIndex: number | null): LiveSlideScroll {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const rows = useRef<(Span | undefined)[]>([]);
+  const viewport = useRef<Span>({ top: 0, height: 0 });
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(liveIndex ?? 0);
+  const isMotionReduced = useReducedMotion();
 
-  const scrollToLiveSlide = useCallback(() => {
-    clearTimeout(retryTimer.current);
-    if (liveIndex === null) return;
-    // The last slide goes higher, to reveal the next item's button below it.
-    const viewPosition = liveIndex === slideCount - 1 ? 0 : LIVE_VIEW_POSITION;
-    listRef.current?.scrollToIndex({ index: liveIndex, viewPosition, animated });
-  }, [liveIndex, slideCount, animated]);
+  const revealLiveSlide = useCallback(
+    (animated: boolean) => {
+      if (liveIndex === null || viewport.current.height === 0) return;
+      const [live, following] = rows.current.slice(liveIndex, liveIndex + 2);
+      const y = live ? getRevealOffset(viewport.current, live, following) : null;
+      if (y !== null) scrollViewRef.current?.scrollTo({ y, animated });
+    },
+    [liveIndex],
+  );
 
-  useEffect(() => {
-    // The list stays still when it can, so that no row moves under a finger.
-    const isInView =
-      liveIndex !== null &&
-      [liveIndex, liveIndex + 1].every((index) => visibleIndexes.current.includes(index));
-    if (!isInView) scrollToLiveSlide();
-    return () => clearTimeout(retryTimer.current);
-  }, [liveIndex, scrollToLiveSlide]);
-
-  const onViewableItemsChanged = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    visibleIndexes.current = viewableItems.map(({ index }) => index);
-  }, []);
+  useEffect(() => revealLiveSlide(!isMotionReduced), [revealLiveSlide, isMotionReduced]);
 
   return {
-    ref: listRef,
-    viewabilityConfig: VIEWABILITY,
-    onViewableItemsChanged,
-    onLayout: scrollToLiveSlide,
-    // Rows differ in height, so a distant one has to be rendered before its offset is known.
-    onScrollToIndexFailed({ index, averageItemLength }) {
-      listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-      retryTimer.current = setTimeout(scrollToLiveSlide, MEASURE_DELAY_MS);
+    firstVisibleIndex,
+    recordRowLayout(index, { nativeEvent: { layout } }) {
+      rows.current[index] = { top: layout.y, height: layout.height };
+      if (index === liveIndex || index - 1 === liveIndex) revealLiveSlide(false);
+    },
+    scrollViewProps: {
+      ref: scrollViewRef,
+      scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
+      onScroll({ nativeEvent: { contentOffset } }) {
+        viewport.current.top = contentOffset.y;
+        const index = rows.current.findIndex((row) => row && row.top + row.height > contentOffset.y);
+        if (index >= 0) setFirstVisibleIndex(index);
+      },
+      onLayout({ nativeEvent: { layout } }) {
+        viewport.current.height = layout.height;
+        revealLiveSlide(false);
+      },
+      onContentSizeChange: () => revealLiveSlide(false),
     },
   };
 }
