@@ -91,22 +91,19 @@ export async function startRealOpenLp({ password = undefined, isLive = true } = 
   const login = await callOpenLp(port, "core/login", { username: "openlp", password: password ?? "" });
   const sendCommand = (route, body) => callOpenLp(port, route, body, login.json?.token);
 
-  async function requireState(fieldName: string, expectedValue: unknown) {
-    const value = (await readPushState(port))[fieldName];
-    if (value !== expectedValue)
-      throw new Error(`OpenLP reports ${fieldName} ${value}, not ${expectedValue}`);
-  }
-
-  // The API answers before OpenLP pushes changes, so an idempotent command is repeated until one arrives.
+  // The API answers before OpenLP starts to push changes, so a no-op is repeated until its push arrives.
+  const initialState = await waitUntil(() => readPushState(port));
   await waitUntil(async () => {
-    await sendCommand("core/display", { display: "blank" });
-    await requireState("blank", true);
+    await sendCommand("core/display", { display: "show" });
+    if ((await readPushState(port)).counter === initialState.counter)
+      throw new Error("OpenLP pushes no changes");
   }, STARTUP_TIMEOUT_MS);
-  await sendCommand("core/display", { display: "show" });
-  await waitUntil(() => requireState("blank", false));
+
   if (isLive) {
     await sendCommand("service/show", { id: firstItem.id });
-    await waitUntil(() => requireState("item", firstItem.id));
+    await waitUntil(async () => {
+      if ((await readPushState(port)).item !== firstItem.id) throw new Error("The first item is not live");
+    });
   }
   return { port, stop: () => program.kill() };
 }
