@@ -123,3 +123,36 @@ test("deleting the last camera returns to the empty state", async () => {
 
   expect(await screen.findByRole("heading", { name: "No cameras yet" })).toBeOnTheScreen();
 });
+
+test("the list in Settings deletes one camera and keeps the other", async () => {
+  const camera = await startTestCamera();
+  const { device, profileId } = await openCamerasTab([
+    { port: camera.port },
+    { name: "Balcony", port: camera.port },
+  ]);
+  await press("Settings", "tab");
+  await press(/^Cameras, /);
+
+  await press("Delete Balcony");
+  await press("Delete");
+
+  await waitUntil(async () =>
+    expect(await listCameras(device.database, profileId)).toMatchObject([{ name: "Centre" }]),
+  );
+});
+
+test("the last of eight cameras can be selected and controlled", async () => {
+  const [firstCamera, lastCamera] = [await startTestCamera(), await startTestCamera()];
+  const others = Array.from({ length: 7 }, (_, index) => ({
+    name: `Camera ${index + 1}`,
+    port: firstCamera.port,
+  }));
+  await openCamerasTab([...others, { name: "Camera 8", port: lastCamera.port }]);
+
+  await press("Camera 8", "radio");
+  await screen.findByRole("radio", { name: "Camera 8", checked: true });
+  await press("Preset 1, Unnamed");
+
+  await waitUntil(() => expect(lastCamera.messages).toEqual(["81 01 04 3F 02 00 FF"]));
+  expect(firstCamera.messages).toEqual([]);
+});

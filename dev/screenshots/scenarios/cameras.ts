@@ -2,7 +2,16 @@ import { DEMO_HOST, DEMO_PORTS } from "../../demo/addresses";
 import { DEMO_CAMERAS } from "../../demo/demoCameras";
 import type { Scenario } from "../scenario";
 
-export const captureControls: Scenario = async ({ t, venue, page, openVenue, press, longPress, capture }) => {
+export const captureControls: Scenario = async ({
+  t,
+  venue,
+  page,
+  openVenue,
+  press,
+  longPress,
+  fill,
+  capture,
+}) => {
   await openVenue(t("tabs.Cameras"));
   await press(t("cameras.preset.title", { slot: 3 }));
   await capture("controls");
@@ -16,6 +25,7 @@ export const captureControls: Scenario = async ({ t, venue, page, openVenue, pre
   await page.mouse.up();
 
   await longPress(t("cameras.preset.title", { slot: 3 }));
+  await fill(t("common.name"), "Communion tables");
   await capture("preset-editor");
   await press(t("cameras.preset.store"));
   await capture("preset-confirmation");
@@ -56,6 +66,9 @@ export const captureSetup: Scenario = async ({ t, page, openVenue, press, fill, 
   await press(t("common.save"));
   await page.getByRole("radio", { name: longName }).scrollIntoViewIfNeeded();
   await capture("long-name-unlinked");
+  await press(t("tabs.Settings"), "tab");
+  await press(t("tabs.Cameras"));
+  await capture("list");
 };
 
 export const captureEmpty: Scenario = async ({ t, openVenue, press, capture }) => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { GAP } from "../../app/theme";
+import { GAP, usePalette } from "../../app/theme";
 import { Badge } from "../../components/Badge";
 import { useIsObsReady } from "../connection/hooks";
 import { usePictureRefresh } from "../pictures/hooks";
@@ -24,6 +24,7 @@ export function CameraMonitor({
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
   const programScene = useSceneState(selectProgramScene);
   const isObsReady = useIsObsReady();
   const isOnProgram = useIsSourceOnProgram(camera.sourceName) && isObsReady;
@@ -39,7 +40,11 @@ export function CameraMonitor({
       aria-label={isLinked ? linkedLabel : t("scenes.picture.program", { name: programScene ?? "" })}
       style={style}
     >
-      <TallyFrame role={isOnProgram ? "program" : "idle"} isLarge>
+      <TallyFrame
+        role={isOnProgram ? "program" : "idle"}
+        isLarge
+        style={[styles.frame, { backgroundColor: palette.picture }]}
+      >
         <SourcePicture sourceName={sourceName} style={styles.picture} />
         {/* A red frame would suggest that this camera is on air. */}
         {!isLinked && <Badge kind="neutral" text={t("cameras.programPicture")} style={styles.badge} />}
@@ -49,6 +54,7 @@ export function CameraMonitor({
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 1, justifyContent: "center" },
   picture: { aspectRatio: PICTURE_ASPECT_RATIO },
   badge: { position: "absolute", top: GAP.sm, left: GAP.sm },
 });

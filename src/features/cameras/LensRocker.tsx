@@ -96,7 +96,7 @@ export function LensRocker(props: LensRockerProps): ReactNode {
 const styles = StyleSheet.create({
   rocker: { height: 60, flexDirection: "row", borderRadius: CORNER.round, overflow: "hidden" },
   disabled: { opacity: DISABLED_OPACITY },
-  half: { flex: 1, justifyContent: "center", alignItems: "flex-start", paddingHorizontal: 18 },
+  half: { flex: 1, justifyContent: "center", alignItems: "flex-start", paddingHorizontal: 14 },
   trailingHalf: { alignItems: "flex-end" },
   caption: {
     position: "absolute",

@@ -10,6 +10,8 @@ import { useHasNetwork } from "../connection/hooks";
 import { useCameraState } from "./hooks";
 import type { ShotKind } from "./types";
 
+const SHORT_LABEL_LENGTH = 7;
+
 export const SHOT_EDITOR_ROUTES = { preset: "CameraPresetEditor", position: "CameraPositionEditor" } as const;
 
 interface ShotTileProps {
@@ -32,6 +34,7 @@ export const ShotTile = memo(function ShotTile(props: ShotTileProps): ReactNode 
     ({ activeShots }) => activeShots[cameraId]?.kind === kind && activeShots[cameraId].slot === slot,
   );
   const title = label ?? t(isEmpty ? "cameras.emptySlot" : "cameras.unnamedSlot");
+  const compactVariant = label === null || label.length > SHORT_LABEL_LENGTH ? "caption" : "detail";
   const restingColor = label === null ? "textMuted" : "text";
 
   function openEditor(): void {
@@ -57,10 +60,10 @@ export const ShotTile = memo(function ShotTile(props: ShotTileProps): ReactNode 
         {slot}
       </AppText>
       <AppText
-        variant={isLarge ? "body" : "detail"}
+        variant={isLarge ? "body" : compactVariant}
         color={isActive ? "accent" : restingColor}
         isBold={label !== null}
-        numberOfLines={1}
+        numberOfLines={label?.includes(" ") ? 2 : 1}
         adjustsFontSizeToFit
         minimumFontScale={0.75}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
