@@ -5,6 +5,7 @@ import { AppText } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
 import type { IconName } from "./Icon";
 import { IconWell } from "./IconWell";
+import { useIsLowLayout } from "./useIsLowLayout";
 
 interface StateMessageProps {
   icon: IconName;
@@ -17,9 +18,10 @@ interface StateMessageProps {
 
 /** The one template for every empty, unreachable and denied state. */
 export function StateMessage({ icon, title, message, action, children }: StateMessageProps): ReactNode {
+  const isLow = useIsLowLayout();
   return (
-    <ScrollView contentContainerStyle={styles.container}>
-      <IconWell name={icon} size={84} />
+    <ScrollView contentContainerStyle={[styles.container, isLow && styles.lowContainer]}>
+      {!isLow && <IconWell name={icon} size={84} />}
       <AppText variant="display" role="heading" style={styles.text}>
         {title}
       </AppText>
@@ -47,6 +49,7 @@ export function LoadingMessage({ message }: { message: string }): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: GAP.md, padding: GAP.xl },
+  lowContainer: { gap: GAP.sm, padding: GAP.md },
   text: { textAlign: "center", maxWidth: 420 },
   actions: { width: "100%", maxWidth: 340, gap: GAP.md, marginTop: GAP.md },
 });
