@@ -45,6 +45,8 @@ export function createPreviewPlatform(isPersistent: boolean): {
         computeDigest: async (algorithm, text, encoding) =>
           algorithm === "MD5" ? bytesToHex(md5(text)) : cryptography.computeDigest(algorithm, text, encoding),
       },
+      // Desktop browsers have no share sheet.
+      shareText: (text) => navigator.clipboard.writeText(text),
       playHaptic() {},
       setKeepAwake() {},
       setAppearance() {},

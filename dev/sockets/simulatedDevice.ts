@@ -8,19 +8,25 @@ export interface DeviceControls {
   setWifi(isEnabled: boolean): void;
   setLifecycle(state: LifecycleState): void;
   setLocalNetworkPermission(isGranted: boolean): void;
+  /** Before the app has started, `url` becomes its launch URL. */
+  openLink(url: string): void;
 }
 
 export interface SimulatedDevice {
   controls: DeviceControls;
-  platform: Pick<DevicePlatform, "sockets" | "network" | "lifecycle" | "localNetworkPermission">;
+  platform: Pick<
+    DevicePlatform,
+    "sockets" | "network" | "lifecycle" | "localNetworkPermission" | "incomingLinks"
+  >;
 }
 
-/** The Wi-Fi, lifecycle and permission of a phone that can reach only loopback, for the preview and tests. */
+/** The Wi-Fi, lifecycle, permission and links of a phone that can reach only loopback, for the preview and tests. */
 export function createSimulatedDevice(
   sockets: Sockets,
   onDestination?: (destination: Endpoint) => void,
 ): SimulatedDevice {
-  const events = mitt<{ network: NetworkStatus; lifecycle: LifecycleState }>();
+  const events = mitt<{ network: NetworkStatus; lifecycle: LifecycleState; link: string }>();
+  let launchUrl: string | null = null;
   let isWifiEnabled = true;
   let isPermissionGranted = true;
 
@@ -38,6 +44,10 @@ export function createSimulatedDevice(
       setLocalNetworkPermission(isGranted) {
         isPermissionGranted = isGranted;
       },
+      openLink(url) {
+        if (events.all.get("link")?.length) events.emit("link", url);
+        else launchUrl = url;
+      },
     },
     platform: {
       sockets: guardSockets(sockets, { isLinkUp: () => isWifiEnabled, onDestination }),
@@ -52,6 +62,14 @@ export function createSimulatedDevice(
         subscribe(listener) {
           events.on("lifecycle", listener);
           return () => events.off("lifecycle", listener);
+        },
+      },
+      incomingLinks: {
+        subscribe(listener) {
+          if (launchUrl !== null) listener(launchUrl);
+          launchUrl = null;
+          events.on("link", listener);
+          return () => events.off("link", listener);
         },
       },
       localNetworkPermission: {

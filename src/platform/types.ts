@@ -51,6 +51,11 @@ export interface LocalNetworkPermission {
   openSystemSettings(): Promise<void>;
 }
 
+export interface IncomingLinks {
+  /** The listener receives each URL that the system opens the app with. The launch URL is delivered once. */
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
 export type HapticKind = "tap" | "detent" | "failure";
 
 /** Everything that differs between a phone, the browser preview and a test. */
@@ -62,6 +67,9 @@ export interface DevicePlatform {
   network: NetworkMonitor;
   lifecycle: LifecycleMonitor;
   localNetworkPermission: LocalNetworkPermission;
+  incomingLinks: IncomingLinks;
+  /** Shows the system share sheet. Also resolves when the user dismisses it. */
+  shareText(text: string): Promise<void>;
   playHaptic(kind: HapticKind): void;
   setKeepAwake(isEnabled: boolean): void;
   /** Applies to what the system draws for the app, such as the keyboard and the share sheet. */

@@ -4,14 +4,23 @@ import type { RouteProps } from "../app/navigation/types";
 import { EditorLoader } from "../components/form/EditorSheet";
 import { useProfileEditorData } from "../features/profiles/hooks";
 import { ProfileForm } from "../features/profiles/ProfileForm";
+import { SetupShortcuts } from "../features/profiles/SetupShortcuts";
 
 export function ProfileEditorScreen({ route }: RouteProps<"ProfileEditor">): ReactNode {
   const { t } = useTranslation();
-  const { profileId, section } = route.params;
+  const { profileId, section, discoveredEndpoint } = route.params;
   const title = t(profileId === undefined ? "profiles.newTitle" : "profiles.editTitle");
   return (
     <EditorLoader title={title} query={useProfileEditorData(profileId)}>
-      {(data) => <ProfileForm title={title} section={section} {...data} />}
+      {(data) => (
+        <ProfileForm
+          title={title}
+          section={section}
+          discoveredEndpoint={discoveredEndpoint}
+          header={profileId === undefined && <SetupShortcuts />}
+          {...data}
+        />
+      )}
     </EditorLoader>
   );
 }

@@ -31,7 +31,14 @@ async function openSqlJs(databaseFile?: Uint8Array) {
 export async function createTestDevice({ languageTags = ["en-US"], databaseFile = undefined } = {}) {
   const connection = await openSqlJs(databaseFile);
   const secrets = new Map<string, string>();
-  const log = { destinations: [], udpBindings: [], haptics: [], isKeptAwake: false, appearance: null };
+  const log = {
+    destinations: [],
+    udpBindings: [],
+    haptics: [],
+    sharedTexts: [],
+    isKeptAwake: false,
+    appearance: null,
+  };
 
   // Tests run in parallel, so each device gets an ephemeral port whatever port the app asks for.
   async function bindUdp(requestedPort, handlers) {
@@ -52,6 +59,7 @@ export async function createTestDevice({ languageTags = ["en-US"], databaseFile 
       delete: async (key) => void secrets.delete(key),
     },
     crypto: nodeCryptography,
+    shareText: async (text) => void log.sharedTexts.push(text),
     playHaptic: (kind) => log.haptics.push(kind),
     setKeepAwake: (isEnabled) => (log.isKeptAwake = isEnabled),
     setAppearance: (appearance) => (log.appearance = appearance),

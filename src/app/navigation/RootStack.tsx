@@ -1,10 +1,11 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
+import { IncomingLinkListener } from "../../features/sharing/IncomingLinkListener";
 import { AppSettingsScreen } from "../../screens/AppSettingsScreen";
 import { AudioFiltersScreen } from "../../screens/AudioFiltersScreen";
 import { AudioVisibilityScreen } from "../../screens/AudioVisibilityScreen";
@@ -15,7 +16,9 @@ import { CameraPositionEditorScreen } from "../../screens/CameraPositionEditorSc
 import { CameraPresetEditorScreen } from "../../screens/CameraPresetEditorScreen";
 import { CueEditorScreen } from "../../screens/CueEditorScreen";
 import { CueListScreen } from "../../screens/CueListScreen";
+import { DiscoveryScreen } from "../../screens/DiscoveryScreen";
 import { FullScreenPictureScreen } from "../../screens/FullScreenPictureScreen";
+import { LinkReviewScreen } from "../../screens/LinkReviewScreen";
 import { LocalNetworkPermissionScreen } from "../../screens/LocalNetworkPermissionScreen";
 import { LockPinScreen } from "../../screens/LockPinScreen";
 import { MediaInputsScreen } from "../../screens/MediaInputsScreen";
@@ -53,6 +56,8 @@ const SHEET: NativeStackNavigationOptions =
 export function RootStack(): ReactNode {
   const palette = usePalette();
   const { sessions } = useServices();
+  const navigationRef = useNavigationContainerRef<RootStackParams>();
+  const [isReady, setIsReady] = useState(false);
   const theme = {
     ...DefaultTheme,
     dark: palette === PALETTES.dark,
@@ -60,11 +65,14 @@ export function RootStack(): ReactNode {
   };
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
+      {isReady && <IncomingLinkListener navigation={navigationRef} />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group screenLayout={renderAppRoute}>
           <Stack.Screen name="Profiles" component={ProfilesScreen} />
           <Stack.Screen name="AppSettings" component={AppSettingsScreen} options={SHEET} />
+          <Stack.Screen name="Discovery" component={DiscoveryScreen} options={SHEET} />
+          <Stack.Screen name="LinkReview" component={LinkReviewScreen} options={SHEET} />
           <Stack.Screen name="LocalNetworkPermission" component={LocalNetworkPermissionScreen} />
         </Stack.Group>
         <Stack.Group screenLayout={renderVenueRoute}>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Endpoint } from "../../platform/sockets";
 
 export type VenueTabParams = {
   Control: undefined;
@@ -14,7 +15,10 @@ export type VenueTabParams = {
 export type RootStackParams = {
   Profiles: undefined;
   AppSettings: undefined;
-  ProfileEditor: { profileId?: string; section?: "slides" };
+  ProfileEditor: { profileId?: string; section?: "slides"; discoveredEndpoint?: Endpoint };
+  Discovery: undefined;
+  /** Without `link`, the screen asks for one to be pasted. */
+  LinkReview: { link?: string };
   LocalNetworkPermission: undefined;
   Venue: NavigatorScreenParams<VenueTabParams> | undefined;
   FullScreenPicture: { role: "program" | "preview" };

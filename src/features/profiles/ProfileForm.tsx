@@ -6,10 +6,12 @@ import { EditorSheet } from "../../components/form/EditorSheet";
 import { FormSection } from "../../components/form/FormSection";
 import { TextField } from "../../components/form/TextField";
 import { useEditorForm } from "../../components/form/useEditorForm";
+import type { Endpoint } from "../../platform/sockets";
 import { DEFAULT_OBS_PORT } from "../../protocols/obs/constants";
 import { DEFAULT_SLIDE_PORT, parseProfileFields, toProfileFields } from "./form";
+import { LockPinFields } from "./LockPinFields";
 import { saveProfile } from "./storage";
-import type { ProfileWithSecrets } from "./types";
+import type { ProfileInput, ProfileWithSecrets } from "./types";
 
 interface ProfileFormProps {
   title: string;
@@ -18,13 +20,27 @@ interface ProfileFormProps {
   siblingNames: readonly string[];
   /** The section whose first field gets the focus. */
   section?: "slides";
+  /** What a new venue starts with. */
+  initialValues?: Partial<ProfileInput>;
+  /** Each new object replaces the OBS host and port, and keeps the other fields. */
+  discoveredEndpoint?: Endpoint;
+  /** Shown above the fields. */
+  header?: ReactNode;
 }
 
-export function ProfileForm({ title, profile, siblingNames, section }: ProfileFormProps): ReactNode {
+export function ProfileForm({
+  title,
+  profile,
+  siblingNames,
+  section,
+  initialValues,
+  discoveredEndpoint,
+  header,
+}: ProfileFormProps): ReactNode {
   const { t } = useTranslation();
   const { sessions, database, lock } = useServices();
   const editor = useEditorForm({
-    initialFields: toProfileFields(profile),
+    initialFields: toProfileFields(profile ?? initialValues),
     parse: (fields) => parseProfileFields(fields, siblingNames),
     async save(input) {
       await saveProfile(database, input, profile?.id);
@@ -34,13 +50,21 @@ export function ProfileForm({ title, profile, siblingNames, section }: ProfileFo
     },
   });
 
-  const { setFocus } = editor.form;
+  const { setFocus, setValue } = editor.form;
   useEffect(() => {
     if (section === "slides") setFocus("slideHost");
   }, [section, setFocus]);
 
+  useEffect(() => {
+    if (!discoveredEndpoint) return;
+    const options = { shouldDirty: true, shouldValidate: true };
+    setValue("host", discoveredEndpoint.host, options);
+    setValue("port", String(discoveredEndpoint.port), options);
+  }, [discoveredEndpoint, setValue]);
+
   return (
     <EditorSheet title={title} editor={editor}>
+      {header}
       <TextField
         name="name"
         label={t("common.name")}
@@ -81,19 +105,7 @@ export function ProfileForm({ title, profile, siblingNames, section }: ProfileFo
         <TextField name="slidePassword" label={t("profiles.slidePassword")} isSecret nextName="lockPin" />
       </FormSection>
       <FormSection title={t("profiles.lockSection")} hint={t("profiles.lockHint")}>
-        <TextField
-          name="lockPin"
-          label={t("profiles.lockPin")}
-          keyboardType="number-pad"
-          isSecret
-          nextName="lockPinConfirmation"
-        />
-        <TextField
-          name="lockPinConfirmation"
-          label={t("profiles.lockPinConfirmation")}
-          keyboardType="number-pad"
-          isSecret
-        />
+        <LockPinFields />
       </FormSection>
     </EditorSheet>
   );

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CORNER, GAP, MAX_CONTENT_WIDTH, usePalette } from "../../app/theme";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { StateMessage } from "../../components/StateMessage";
 import { useOpenVenue } from "../connection/useOpenVenue";
@@ -29,7 +31,22 @@ export function ProfileList({ profiles }: { profiles: Profile[] }): ReactNode {
         title={t("profiles.emptyTitle")}
         message={t("profiles.emptyMessage")}
         action={{ title: t("profiles.addFirst"), onPress: addProfile }}
-      />
+      >
+        <Button
+          variant="secondary"
+          icon="wifi"
+          title={t("discovery.find")}
+          onPress={() => navigation.navigate("Discovery")}
+        />
+        <AppText variant="detail" color="textMuted" style={styles.hint}>
+          {t("discovery.cameraHint")}
+        </AppText>
+        <Button
+          variant="plain"
+          title={t("sharing.pasteLink")}
+          onPress={() => navigation.navigate("LinkReview", {})}
+        />
+      </StateMessage>
     );
   }
   return (
@@ -73,6 +90,7 @@ const styles = StyleSheet.create({
     paddingTop: GAP.md,
     gap: GAP.md,
   },
+  hint: { textAlign: "center", marginTop: GAP.sm, paddingHorizontal: GAP.lg },
   add: {
     position: "absolute",
     right: GAP.xl,

@@ -1,10 +1,11 @@
 import Constants from "expo-constants";
 import { getLocales } from "expo-localization";
-import { Appearance } from "react-native";
+import { Appearance, Share } from "react-native";
 import type { DevicePlatform } from "../types";
 import { cryptography } from "./cryptography";
 import { playHaptic } from "./haptics";
 import { sendHttpRequest } from "./http";
+import { createIncomingLinks } from "./incomingLinks";
 import { setKeepAwake } from "./keepAwake";
 import { lifecycleMonitor } from "./lifecycleMonitor";
 import { localNetworkPermission } from "./localNetworkPermission";
@@ -29,6 +30,10 @@ export function createNativePlatform(): DevicePlatform {
     network: createNetworkMonitor(),
     lifecycle: lifecycleMonitor,
     localNetworkPermission,
+    incomingLinks: createIncomingLinks(),
+    async shareText(message) {
+      await Share.share({ message });
+    },
     playHaptic,
     setKeepAwake,
     setAppearance: (appearance) =>
