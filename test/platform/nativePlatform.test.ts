@@ -2,7 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import * as Crypto from "expo-crypto";
 import * as SecureStore from "expo-secure-store";
 import { openDatabaseAsync } from "expo-sqlite";
-import { AppState, PermissionsAndroid, Platform } from "react-native";
+import { AppState, Linking, PermissionsAndroid, Platform, Share } from "react-native";
 import { createNativePlatform } from "../../src/platform/native/createNativePlatform";
 
 jest.mock("@react-native-community/netinfo", () =>
@@ -69,6 +69,41 @@ test("digests use the requested algorithm and encoding", async () => {
   await createNativePlatform().crypto.computeDigest("SHA-256", "text", "base64");
 
   expect(Crypto.digestStringAsync).toHaveBeenCalledWith("SHA-256", "text", { encoding: "base64" });
+});
+
+test("text goes to the share sheet as its message", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "dismissedAction" });
+
+  await createNativePlatform().shareText("text");
+
+  expect(share).toHaveBeenCalledWith({ message: "text" });
+});
+
+describe("incoming links", () => {
+  beforeEach(() => {
+    Linking.getInitialURL.mockResolvedValue("obsws://launch");
+    Linking.addEventListener.mockReturnValue({ remove() {} });
+  });
+
+  test("the launch URL reaches only the first listener that is still subscribed", async () => {
+    const { incomingLinks } = createNativePlatform();
+    const listeners = [jest.fn(), jest.fn(), jest.fn()];
+
+    const [unsubscribeFirst] = listeners.map((listener) => incomingLinks.subscribe(listener));
+    unsubscribeFirst();
+    await Linking.getInitialURL();
+
+    expect(listeners.map((listener) => listener.mock.calls.flat())).toEqual([[], ["obsws://launch"], []]);
+  });
+
+  test("a URL that arrives later reaches the listener", () => {
+    const listener = jest.fn();
+    createNativePlatform().incomingLinks.subscribe(listener);
+
+    Linking.addEventListener.mock.calls[0][1]({ url: "obsws://later" });
+
+    expect(listener).toHaveBeenCalledWith("obsws://later");
+  });
 });
 
 describe("local-network permission", () => {

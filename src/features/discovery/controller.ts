@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from "zustand";
 import type { CoreServices } from "../../app/services";
 import { DEFAULT_OBS_PORT } from "../../protocols/obs/constants";
-import { probeObs, type ObsHost } from "./probe";
+import { probeObs, type ObsHost, type Probe } from "./probe";
 import { listSubnetHosts } from "./subnet";
 
 /** Android's HTTP client runs 64 calls at a time and queues the rest, where a probe would time out unsent. */
-export const MAX_CONCURRENT_PROBES = 48;
+const MAX_CONCURRENT_PROBES = 48;
 
 export interface DiscoveryState {
   status: "scanning" | "finished" | "cancelled" | "permissionDenied" | "noNetwork";
@@ -30,16 +30,21 @@ export function createDiscovery({
   deviceStatus,
 }: Pick<CoreServices, "platform" | "deviceStatus">): Discovery {
   const store = createStore(() => INITIAL_STATE);
+  const probes = new Set<Probe>();
   let abortController: AbortController | undefined;
 
   function cancel(): void {
     abortController?.abort();
+    probes.forEach((probe) => probe.cancel());
     if (store.getState().status === "scanning") store.setState({ status: "cancelled" });
   }
 
   async function drainQueue(queue: string[], signal: AbortSignal): Promise<void> {
     for (let host = queue.shift(); host !== undefined; host = queue.shift()) {
-      const obsHost = await probeObs(platform.sockets, { host, port: DEFAULT_OBS_PORT }, signal);
+      const probe = probeObs(platform.sockets, { host, port: DEFAULT_OBS_PORT });
+      probes.add(probe);
+      const obsHost = await probe.result;
+      probes.delete(probe);
       if (signal.aborted) return;
       store.setState(({ probedCount, obsHosts }) => ({
         probedCount: probedCount + 1,
@@ -49,7 +54,7 @@ export function createDiscovery({
   }
 
   async function scan(): Promise<void> {
-    abortController?.abort();
+    cancel();
     abortController = new AbortController();
     const { signal } = abortController;
     store.setState(INITIAL_STATE);

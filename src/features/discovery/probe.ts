@@ -1,6 +1,7 @@
 import type { Endpoint, Sockets } from "../../platform/sockets";
 import { OpCode } from "../../protocols/obs/constants";
 import { parseMessage } from "../../protocols/obs/messages";
+import { createDeferred } from "../../shared/async";
 import { isRecord } from "../../shared/json";
 import { formatAddress } from "../../shared/validation/address";
 
@@ -8,10 +9,16 @@ import { formatAddress } from "../../shared/validation/address";
  * Longer than the 3 s in which Android reports an absent host. Android cannot abandon a connect, so after a
  * shorter timeout the abandoned connects would delay the next probes.
  */
-export const PROBE_TIMEOUT_MS = 4000;
+const PROBE_TIMEOUT_MS = 4000;
 
 export interface ObsHost extends Endpoint {
   isPasswordRequired: boolean;
+}
+
+export interface Probe {
+  /** Null for anything but an OBS Hello, and after `cancel`. */
+  result: Promise<ObsHost | null>;
+  cancel(): void;
 }
 
 /** Returns null unless `data` is an obs-websocket 5 Hello. */
@@ -28,33 +35,28 @@ function parseHello(data: string | ArrayBuffer): Pick<ObsHost, "isPasswordRequir
   }
 }
 
-/** Reads the first message of `endpoint` and sends nothing. Resolves to null for anything but an OBS Hello. */
-export function probeObs(
-  sockets: Pick<Sockets, "openWebSocket">,
-  endpoint: Endpoint,
-  signal: AbortSignal,
-): Promise<ObsHost | null> {
-  return new Promise((resolve) => {
-    const socket = sockets.openWebSocket(`ws://${formatAddress(endpoint)}`, {
-      onOpen() {},
-      onMessage(data) {
-        const hello = parseHello(data);
-        finishProbe(hello && { ...endpoint, ...hello });
-      },
-      onClose: abandonProbe,
-    });
-    const timer = setTimeout(abandonProbe, PROBE_TIMEOUT_MS);
-    signal.addEventListener("abort", abandonProbe);
-
-    function abandonProbe(): void {
-      finishProbe(null);
-    }
-
-    function finishProbe(result: ObsHost | null): void {
-      clearTimeout(timer);
-      signal.removeEventListener("abort", abandonProbe);
-      socket.close();
-      resolve(result);
-    }
+/** Reads the first message of `endpoint` and sends nothing. */
+export function probeObs(sockets: Pick<Sockets, "openWebSocket">, endpoint: Endpoint): Probe {
+  const { promise, resolve } = createDeferred<ObsHost | null>();
+  const socket = sockets.openWebSocket(`ws://${formatAddress(endpoint)}`, {
+    onOpen() {},
+    onMessage(data) {
+      const hello = parseHello(data);
+      finishProbe(hello && { ...endpoint, ...hello });
+    },
+    onClose: cancel,
   });
+  const timer = setTimeout(cancel, PROBE_TIMEOUT_MS);
+
+  function finishProbe(result: ObsHost | null): void {
+    clearTimeout(timer);
+    socket.close();
+    resolve(result);
+  }
+
+  function cancel(): void {
+    finishProbe(null);
+  }
+
+  return { result: promise, cancel };
 }

@@ -17,8 +17,8 @@ import { parseProjectorFields } from "../projectors/form";
 import { LinkError, type SharedCamera, type SharedProjector, type SharedVenue } from "./types";
 
 /** Applies to cameras, projectors and cues, each. */
-export const MAX_ITEM_COUNT = 200;
-export const MAX_HIDDEN_NAME_COUNT = 2000;
+const MAX_ITEM_COUNT = 200;
+const MAX_HIDDEN_NAME_COUNT = 2000;
 
 type Shot = SharedCamera["presets"][number];
 

@@ -4,9 +4,9 @@ import type { Cryptography } from "../../platform/types";
 import { LinkError, type SharedVenue } from "./types";
 import { parseSharedVenue } from "./validation";
 
-export const LINK_VERSION = 1;
-export const MAX_PAYLOAD_LENGTH = 32_000;
-export const MAX_JSON_BYTE_COUNT = 256_000;
+const LINK_VERSION = 1;
+const MAX_PAYLOAD_LENGTH = 32_000;
+const MAX_JSON_BYTE_COUNT = 256_000;
 const CHECKSUM_LENGTH = 8;
 /** DEFLATE expands at most 1,032 times, so one chunk yields about 0.5 MB at most. */
 const INFLATE_CHUNK_BYTE_COUNT = 512;

@@ -1,0 +1,4 @@
+import { startTestObs } from "../support/testObs";
+import { defineObsSetupChecks } from "./obsSetupChecks";
+
+defineObsSetupChecks(startTestObs);

@@ -1,0 +1,4 @@
+import { defineObsSetupChecks } from "../../acceptance/obsSetupChecks";
+import { startRealObs } from "../../support/realObs";
+
+defineObsSetupChecks(startRealObs);
