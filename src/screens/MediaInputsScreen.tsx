@@ -1,6 +1,13 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { SheetLayout } from "../components/SheetLayout";
+import { MediaList } from "../features/obsTools/MediaList";
 
 export function MediaInputsScreen(): ReactNode {
-  return <SheetLayout title="MediaInputs">{null}</SheetLayout>;
+  const { t } = useTranslation();
+  return (
+    <SheetLayout title={t("obsTools.media.title")}>
+      <MediaList />
+    </SheetLayout>
+  );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../components/IconButton";
+import { OutputToolsRow } from "../features/obsTools/OutputToolsRow";
 import { ComputerStatsCard } from "../features/output/ComputerStatsCard";
 import { OutputDashboard } from "../features/output/OutputDashboard";
 import { StreamHistoryCard } from "../features/output/StreamHistoryCard";
@@ -23,6 +24,7 @@ export function OutputScreen(): ReactNode {
     >
       <OutputDashboard>
         <ComputerStatsCard />
+        <OutputToolsRow />
         <StreamHistoryCard />
       </OutputDashboard>
     </VenueTabLayout>

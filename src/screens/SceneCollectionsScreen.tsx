@@ -1,6 +1,13 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { SheetLayout } from "../components/SheetLayout";
+import { CollectionList } from "../features/obsTools/CollectionList";
 
 export function SceneCollectionsScreen(): ReactNode {
-  return <SheetLayout title="SceneCollections">{null}</SheetLayout>;
+  const { t } = useTranslation();
+  return (
+    <SheetLayout title={t("obsTools.collections.title")}>
+      <CollectionList />
+    </SheetLayout>
+  );
 }

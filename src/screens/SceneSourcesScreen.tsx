@@ -1,6 +1,13 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { SheetLayout } from "../components/SheetLayout";
+import { SceneSourceList } from "../features/obsTools/SceneSourceList";
 
 export function SceneSourcesScreen(): ReactNode {
-  return <SheetLayout title="SceneSources">{null}</SheetLayout>;
+  const { t } = useTranslation();
+  return (
+    <SheetLayout title={t("obsTools.sources.title")}>
+      <SceneSourceList />
+    </SheetLayout>
+  );
 }

@@ -7,10 +7,20 @@ import { waitUntil } from "./waitUntil";
 
 const STARTUP_TIMEOUT_MS = 45_000;
 
-async function writeConfiguration(homeDirectory: string, port: number, output: object) {
+async function writeConfiguration(
+  homeDirectory: string,
+  port: number,
+  output: object,
+  collectionFiles: object[],
+) {
   const configDirectory = path.join(homeDirectory, ".config/obs-studio");
   const profileDirectory = path.join(configDirectory, "basic/profiles/Test");
+  const collectionDirectory = path.join(configDirectory, "basic/scenes");
   await mkdir(profileDirectory, { recursive: true });
+  await mkdir(collectionDirectory, { recursive: true });
+  for (const [index, content] of collectionFiles.entries()) {
+    await writeFile(path.join(collectionDirectory, `collection${index}.json`), JSON.stringify(content));
+  }
   await writeFile(
     path.join(configDirectory, "global.ini"),
     formatIni({
@@ -47,12 +57,17 @@ async function writeConfiguration(homeDirectory: string, port: number, output: o
 
 /**
  * Real OBS Studio with the stand-in's default scenes, killed after the test.
- * `output` overrides keys of the profile's [SimpleOutput] section.
+ * `output` overrides keys of the profile's [SimpleOutput] section. `collectionFiles` are the contents of further
+ * scene collections.
  */
-export async function startRealObs({ sceneNames = ["Welcome", "Wide", "Sermon"], output = {} } = {}) {
+export async function startRealObs({
+  sceneNames = ["Welcome", "Wide", "Sermon"],
+  output = {},
+  collectionFiles = [],
+} = {}) {
   const { homeDirectory, environment } = await createDesktop();
   const port = await findFreePort();
-  await writeConfiguration(homeDirectory, port, output);
+  await writeConfiguration(homeDirectory, port, output, collectionFiles);
   let program;
   let operator;
 

@@ -1,20 +1,18 @@
 import type { ListenOptions } from "../listen";
-import { createInputModule, DEFAULT_INPUTS, type FakeInput, type InputModule } from "./inputs";
+import { createCollectionModule, type CollectionModule, type SceneCollection } from "./collections";
+import { createInputModule, DEFAULT_INPUTS, type InputModule } from "./inputs";
 import { RequestFailure, type Fields, type ModuleContext, type RequestHandler } from "./module";
 import { createOutputModule, type OutputModule } from "./outputs";
 import { createPictureModule, type PictureModule } from "./pictures";
 import { createSceneModule, type SceneModule } from "./scenes";
 import { startObsServer, type ObsServer } from "./server";
 
-export interface SceneCollection {
-  /** Top first. The first scene starts on program. */
-  sceneNames: string[];
-  inputs?: FakeInput[];
-}
-
 export interface FakeObsOptions extends ListenOptions, Partial<SceneCollection> {
   /** Empty turns authentication off. */
   password?: string;
+  /** The name of the collection that `sceneNames`, `inputs` and `sceneItems` describe. */
+  collectionName?: string;
+  otherCollections?: Record<string, SceneCollection>;
 }
 
 export interface FakeObs extends ObsServer {
@@ -22,6 +20,7 @@ export interface FakeObs extends ObsServer {
   inputs: InputModule;
   outputs: OutputModule;
   pictures: PictureModule;
+  collections: CollectionModule;
   /** Runs a request as if someone had done it at the computer. It is not added to `requests`. */
   execute(requestType: string, requestData?: Fields): Promise<Fields>;
   /** Replaces every scene and input. Returns the function that ends the switch. */
@@ -32,7 +31,12 @@ export interface FakeObs extends ObsServer {
 
 /** A stand-in for OBS Studio 29 with obs-websocket 5.1, quirks included. */
 export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeObs> {
-  const { password = "", sceneNames = ["Welcome", "Wide", "Sermon"] } = options;
+  const { password = "", sceneNames = ["Welcome", "Wide", "Sermon"], collectionName = "Untitled" } = options;
+  const initialCollection = {
+    sceneNames,
+    inputs: options.inputs ?? DEFAULT_INPUTS,
+    sceneItems: options.sceneItems,
+  };
   const timers = new Set<NodeJS.Timeout>();
   const server = await startObsServer({ ...options, password }, handleRequest);
   const context: ModuleContext = {
@@ -54,11 +58,17 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
   const inputs = createInputModule(context, scenes);
   const outputs = createOutputModule(context);
   const pictures = createPictureModule((name) => scenes.hasScene(name) || inputs.hasInput(name));
+  const collections = createCollectionModule(
+    context,
+    { [collectionName]: initialCollection, ...options.otherCollections },
+    loadCollection,
+  );
   const handlers: Record<string, RequestHandler> = {
     ...scenes.handlers,
     ...inputs.handlers,
     ...outputs.handlers,
     ...pictures.handlers,
+    ...collections.handlers,
   };
 
   function handleRequest(requestType: string, requestData: Fields): ReturnType<RequestHandler> {
@@ -69,6 +79,7 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
 
   function loadCollection(collection: SceneCollection): void {
     scenes.load(collection.sceneNames);
+    scenes.items.load(collection.sceneItems ?? {});
     inputs.load(collection.inputs ?? []);
   }
 
@@ -77,7 +88,7 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
     return server.stop();
   }
 
-  loadCollection({ sceneNames, inputs: options.inputs ?? DEFAULT_INPUTS });
+  loadCollection(initialCollection);
 
   return {
     ...server,
@@ -85,6 +96,7 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
     inputs,
     outputs,
     pictures,
+    collections,
     stop,
     execute: async (requestType, requestData = {}) => (await handleRequest(requestType, requestData)) ?? {},
     beginCollectionSwitch(collection) {

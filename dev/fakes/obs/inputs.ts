@@ -1,10 +1,11 @@
 import { createAudioHandlers, emitAudioState, type FakeAudio } from "./audio";
 import { createFilterHandlers, emitFilterRemovals, type FakeFilter } from "./filters";
+import { createMediaHandlers, type FakeMedia } from "./media";
 import { readSineSignal, startMeters, type Signal } from "./meters";
 import { readField, RequestFailure, type Fields, type ModuleContext, type RequestHandler } from "./module";
 import type { SceneModule } from "./scenes";
 
-export interface FakeInput extends FakeAudio {
+export interface FakeInput extends FakeAudio, FakeMedia {
   inputName: string;
   inputKind: string;
   /** The scene that contains the input. Without one it is global, like OBS's Desktop Audio. */
@@ -73,6 +74,7 @@ export function createInputModule(context: ModuleContext, scenes: SceneModule): 
     handlers: {
       ...createAudioHandlers(context, readInput),
       ...createFilterHandlers(context, (fields) => readInput(fields, "sourceName")),
+      ...createMediaHandlers(context, readInput),
       GetInputList: () => ({ inputs: inputs.map(({ inputName, inputKind }) => ({ inputName, inputKind })) }),
       CreateInput: (fields) =>
         addInput({

@@ -1,3 +1,4 @@
+import { createAuxiliaryOutput, type AuxiliaryOutput } from "./auxiliaryOutput";
 import type { ModuleContext, RequestHandler } from "./module";
 import { FRAMES_PER_SECOND } from "./outputRun";
 import { createRecordOutput, type RecordOutput } from "./recordOutput";
@@ -17,6 +18,8 @@ export interface OutputModule {
   handlers: Record<string, RequestHandler>;
   stream: StreamOutput;
   record: RecordOutput;
+  virtualCamera: AuxiliaryOutput;
+  replayBuffer: AuxiliaryOutput;
   /** What `GetStats` reports. Tests change it while the server runs. */
   stats: typeof DEFAULT_STATS;
 }
@@ -24,14 +27,20 @@ export interface OutputModule {
 export function createOutputModule(context: ModuleContext): OutputModule {
   const stream = createStreamOutput(context);
   const record = createRecordOutput(context);
+  const virtualCamera = createAuxiliaryOutput(context, "VirtualCam");
+  const replayBuffer = createAuxiliaryOutput(context, "ReplayBuffer");
   const stats = { ...DEFAULT_STATS };
   return {
     stream,
     record,
+    virtualCamera,
+    replayBuffer,
     stats,
     handlers: {
       ...stream.handlers,
       ...record.handlers,
+      ...virtualCamera.handlers,
+      ...replayBuffer.handlers,
       GetStats: () => ({ ...stats, outputTotalFrames: record.getEncodedFrameCount() }),
     },
   };

@@ -1,7 +1,11 @@
 import { readField, RequestFailure, type Fields, type ModuleContext, type RequestHandler } from "./module";
+import { createSceneItemModule, type SceneItemModule } from "./sceneItems";
+import { createTransitionModule, type TransitionModule } from "./transitions";
 
 export interface SceneModule {
   handlers: Record<string, RequestHandler>;
+  items: SceneItemModule;
+  transitions: TransitionModule;
   hasScene(sceneName: string): boolean;
   getProgramScene(): string | null;
   /** Sets the order, top first. Like OBS, it emits no event. */
@@ -10,13 +14,19 @@ export interface SceneModule {
   load(sceneNames: string[]): void;
 }
 
-export function createSceneModule({ emit, schedule }: ModuleContext): SceneModule {
+export function createSceneModule(context: ModuleContext): SceneModule {
+  const { emit, schedule } = context;
+  const items = createSceneItemModule(context, hasScene);
+  const transitions = createTransitionModule(context);
   let sceneNames: string[] = [];
   let programScene: string | null = null;
   let previewScene: string | null = null;
   let isStudioMode = false;
-  let transitionDurationMs = 300;
   let cancelTransition: (() => void) | null = null;
+
+  function hasScene(sceneName: string): boolean {
+    return sceneNames.includes(sceneName);
+  }
 
   function listScenes(): Fields[] {
     return [...sceneNames].reverse().map((sceneName, sceneIndex) => ({ sceneName, sceneIndex }));
@@ -47,19 +57,22 @@ export function createSceneModule({ emit, schedule }: ModuleContext): SceneModul
   // Reads return the destination at once, but the program event waits for the end of the fade.
   function startTransition(destination: string): void {
     if (destination === programScene) return;
+    const { transitionName, durationMs } = transitions.getCurrentTransition();
     const origin = programScene;
     programScene = destination;
     cancelTransition?.();
-    emit("SceneTransitionStarted", { transitionName: "Fade" });
+    emit("SceneTransitionStarted", { transitionName });
     cancelTransition = schedule(() => {
       cancelTransition = null;
       if (isStudioMode && origin !== null && sceneNames.includes(origin)) setPreview(origin);
       emit("CurrentProgramSceneChanged", { sceneName: programScene });
-      emit("SceneTransitionEnded", { transitionName: "Fade" });
-    }, transitionDurationMs);
+      emit("SceneTransitionEnded", { transitionName });
+    }, durationMs);
   }
 
   const handlers: Record<string, RequestHandler> = {
+    ...items.handlers,
+    ...transitions.handlers,
     GetSceneList: () => ({
       scenes: listScenes(),
       currentProgramSceneName: programScene,
@@ -88,10 +101,6 @@ export function createSceneModule({ emit, schedule }: ModuleContext): SceneModul
       requireStudioMode();
       if (!cancelTransition && previewScene !== null) startTransition(previewScene);
     },
-    SetCurrentSceneTransitionDuration(fields) {
-      transitionDurationMs = readField(fields, "transitionDuration", "number");
-      emit("CurrentSceneTransitionDurationChanged", { transitionDuration: transitionDurationMs });
-    },
     CreateScene(fields) {
       const sceneName = readNewSceneName(fields, "sceneName");
       sceneNames = [...sceneNames, sceneName];
@@ -114,13 +123,16 @@ export function createSceneModule({ emit, schedule }: ModuleContext): SceneModul
       sceneNames = sceneNames.map((name) => (name === oldSceneName ? sceneName : name));
       if (programScene === oldSceneName) programScene = sceneName;
       if (previewScene === oldSceneName) previewScene = sceneName;
+      items.renameScene(oldSceneName, sceneName);
       emit("SceneNameChanged", { oldSceneName, sceneName });
     },
   };
 
   return {
     handlers,
-    hasScene: (sceneName) => sceneNames.includes(sceneName),
+    items,
+    transitions,
+    hasScene,
     getProgramScene: () => programScene,
     reorder(orderedNames) {
       sceneNames = orderedNames;

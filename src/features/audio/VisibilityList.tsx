@@ -2,31 +2,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { useServices } from "../../app/providers/servicesContext";
 import { useVenueSession } from "../../app/providers/sessionContext";
-import { ToggleRow } from "../../components/ListRow";
 import { RowGroup } from "../../components/RowGroup";
 import { ScrollContent } from "../../components/ScrollContent";
+import { VisibilityRow } from "../../components/VisibilityRow";
 import { AudioInputBoundary } from "./AudioInputBoundary";
 import { useAudioState } from "./hooks";
 import { selectInputNames, selectIsVisible } from "./state";
 
-function VisibilityRow({ inputName }: { inputName: string }): ReactNode {
-  const { t } = useTranslation();
-  const { reportFailure } = useServices();
+function InputVisibilityRow({ inputName }: { inputName: string }): ReactNode {
   const { audio } = useVenueSession();
   const isVisible = useAudioState((state) => selectIsVisible(state, inputName));
-  return (
-    <ToggleRow
-      role="checkbox"
-      title={inputName}
-      icon={isVisible ? "eye-outline" : "eye-off-outline"}
-      isChecked={isVisible}
-      onChange={(isChecked) =>
-        audio.setVisible(inputName, isChecked).catch(() => reportFailure(t("common.saveFailed")))
-      }
-    />
-  );
+  return <VisibilityRow name={inputName} isVisible={isVisible} control={audio} />;
 }
 
 export function VisibilityList(): ReactNode {
@@ -41,7 +28,7 @@ export function VisibilityList(): ReactNode {
           footnote={t("audio.visibility.footnote", { venueName })}
         >
           {inputNames.map((inputName) => (
-            <VisibilityRow key={inputName} inputName={inputName} />
+            <InputVisibilityRow key={inputName} inputName={inputName} />
           ))}
         </RowGroup>
       </ScrollContent>

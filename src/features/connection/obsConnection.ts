@@ -11,7 +11,8 @@ import { selectIsReady } from "./state";
 const LOAD_RETRY_DELAY_MS = 1000;
 
 /** What a feature uses to talk to OBS. It outlives sockets; requests are never queued across them. */
-export interface ObsConnection extends ObsRequester, Omit<ReconnectingClient, "getClient"> {
+export interface ObsConnection
+  extends ObsRequester, Pick<ObsClient, "switchCollection">, Omit<ReconnectingClient, "getClient"> {
   /** A listener that throws, for example on a malformed event, causes a reconnect. */
   onEvent<Type extends EventType>(eventType: Type, listener: (data: EventData<Type>) => void): Unsubscribe;
   /**
@@ -86,6 +87,7 @@ export function createObsConnection(platform: ObsPlatform, deviceStatus: DeviceS
     request: async <const Arguments extends RequestArguments>(...request: Arguments) =>
       requireClient().request<Arguments>(...request),
     requestBatch: async (requests) => requireClient().requestBatch(requests),
+    switchCollection: async (sceneCollectionName) => requireClient().switchCollection(sceneCollectionName),
     onEvent(eventType, listener) {
       const handler = listener as (data: unknown) => void;
       events.on(eventType, handler);

@@ -12,12 +12,12 @@ import {
 import { useVenueSession } from "../../app/providers/sessionContext";
 import { GAP, TALL_LAYOUT_MIN_HEIGHT } from "../../app/theme";
 import { COMPACT_FONT_SCALE } from "../../components/AppText";
+import { Callout } from "../../components/Callout";
 import { SectionHeading } from "../../components/SectionHeading";
-import { StateMessage } from "../../components/StateMessage";
-import { ObsPendingMessage } from "../connection/ObsPendingMessage";
-import { useSceneState, useThumbnailRefresh } from "./hooks";
+import { ControlToolsButton } from "../obsTools/ControlToolsButton";
+import { useThumbnailRefresh, useVisibleSceneNames } from "./hooks";
+import { SceneBoundary } from "./SceneBoundary";
 import { SceneTile } from "./SceneTile";
-import { selectSceneNames } from "./state";
 
 const TILE_GAP = 10;
 const INITIAL_ROW_COUNT = 4;
@@ -36,8 +36,7 @@ interface SceneGridProps {
 
 export function SceneGrid({ header }: SceneGridProps): ReactNode {
   const { t } = useTranslation();
-  const isLoaded = useSceneState((state) => state.confirmed !== null);
-  const sceneNames = useSceneState(selectSceneNames);
+  const sceneNames = useVisibleSceneNames();
   const window = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
   const gridWidth = (measuredWidth ?? window.width) - 2 * GAP.lg;
@@ -57,41 +56,52 @@ export function SceneGrid({ header }: SceneGridProps): ReactNode {
   );
   useFocusEffect(useVenueSession().scenes.watchOrder);
 
-  if (!isLoaded) return <ObsPendingMessage loadingMessage={t("scenes.loading")} />;
-  if (sceneNames.length === 0) {
-    return (
-      <StateMessage icon="grid-outline" title={t("scenes.emptyTitle")} message={t("scenes.emptyMessage")} />
-    );
-  }
   return (
-    <View style={styles.fill} onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width || null)}>
-      <FlatList
-        // A FlatList cannot change its column count while mounted.
-        key={columnCount}
-        data={sceneNames}
-        numColumns={columnCount}
-        keyExtractor={(sceneName) => sceneName}
-        renderItem={({ item }) => <SceneTile sceneName={item} width={tileWidth} />}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={5}
-        viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={handleViewableItems}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {header}
-            <SectionHeading title={t("scenes.heading")} />
-          </View>
-        }
-        columnWrapperStyle={styles.row}
-        contentContainerStyle={styles.content}
-      />
-    </View>
+    <SceneBoundary>
+      <View
+        style={styles.fill}
+        onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width || null)}
+      >
+        <FlatList
+          // A FlatList cannot change its column count while mounted.
+          key={columnCount}
+          data={sceneNames}
+          numColumns={columnCount}
+          keyExtractor={(sceneName) => sceneName}
+          renderItem={({ item }) => <SceneTile sceneName={item} width={tileWidth} />}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={5}
+          viewabilityConfig={VIEWABILITY}
+          onViewableItemsChanged={handleViewableItems}
+          ListHeaderComponent={
+            <View>
+              {header && <View style={styles.header}>{header}</View>}
+              <View style={styles.headingRow}>
+                <SectionHeading title={t("scenes.heading")} />
+                <ControlToolsButton />
+              </View>
+            </View>
+          }
+          ListEmptyComponent={
+            <Callout
+              tone="neutral"
+              icon="eye-off-outline"
+              title={t("scenes.allHiddenTitle")}
+              message={t("scenes.allHiddenMessage")}
+            />
+          }
+          columnWrapperStyle={styles.row}
+          contentContainerStyle={styles.content}
+        />
+      </View>
+    </SceneBoundary>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { paddingHorizontal: GAP.lg, paddingTop: GAP.md },
-  header: { gap: GAP.md, paddingBottom: GAP.sm },
+  content: { paddingHorizontal: GAP.lg },
+  header: { gap: GAP.md, paddingTop: GAP.md },
+  headingRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   row: { gap: TILE_GAP, paddingBottom: TILE_GAP },
 });

@@ -5,6 +5,7 @@ import { useVenueSession } from "../../app/providers/sessionContext";
 import { GAP } from "../../app/theme";
 import { Button } from "../../components/Button";
 import { useObsFailureToast } from "../connection/hooks";
+import { TransitionButton } from "../obsTools/TransitionButton";
 import { useAreScenesReady, useSceneState } from "./hooks";
 import { selectIsStudioMode } from "./state";
 
@@ -17,7 +18,9 @@ export function TransitionBar(): ReactNode {
   if (!useSceneState(selectIsStudioMode)) return null;
   return (
     <View style={styles.bar}>
+      <TransitionButton />
       <Button
+        style={styles.trigger}
         title={t("scenes.transition")}
         icon="swap-horizontal"
         isLarge
@@ -29,5 +32,6 @@ export function TransitionBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: GAP.lg, paddingVertical: GAP.sm },
+  trigger: { flex: 1 },
+  bar: { flexDirection: "row", gap: 10, paddingHorizontal: GAP.lg, paddingVertical: GAP.sm },
 });

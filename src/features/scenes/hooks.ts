@@ -1,7 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";
 import { useVenueSession } from "../../app/providers/sessionContext";
+import type { VisibilityState } from "../../shared/visibility/control";
 import { usePictureRefresh } from "../pictures/hooks";
 import { useSetting } from "../settings/hooks";
 import { selectPreviewScene, selectProgramScene, selectSceneNames, type SceneState } from "./state";
@@ -20,6 +21,25 @@ export function useAreScenesReady(): boolean {
 
 export function useHasScenes(): boolean {
   return useSceneState((state) => selectSceneNames(state).length > 0);
+}
+
+export function useSceneVisibility<Slice>(selector: (state: VisibilityState) => Slice): Slice {
+  return useStore(useVenueSession().obsTools.sceneVisibility.store, selector);
+}
+
+/** True once both OBS's list and the venue's hidden scenes are known. */
+export function useAreScenesLoaded(): boolean {
+  const hasHiddenNames = useSceneVisibility((state) => state.hiddenNames !== null);
+  return useSceneState((state) => state.confirmed !== null) && hasHiddenNames;
+}
+
+export function useVisibleSceneNames(): readonly string[] {
+  const sceneNames = useSceneState(selectSceneNames);
+  const hiddenNames = useSceneVisibility((state) => state.hiddenNames);
+  return useMemo(
+    () => (hiddenNames ? sceneNames.filter((sceneName) => !hiddenNames.has(sceneName)) : []),
+    [sceneNames, hiddenNames],
+  );
 }
 
 /** Returns the scene that has `role`, and keeps its picture fresh at the user's refresh rate. */

@@ -11,6 +11,13 @@ export const en = {
   loading: "Loading scenes…",
   emptyTitle: "No scenes to show",
   emptyMessage: "Add a scene in OBS and it appears here.",
+  allHiddenTitle: "Every scene is hidden",
+  allHiddenMessage: "Open Tools, then Hide scenes, to bring some back.",
+  visibility: {
+    title: "Hide scenes",
+    heading: "Shown on Control",
+    footnote: "Saved for {{venueName}}. A hidden scene stays in OBS, and cues can still switch to it.",
+  },
 };
 
 export const es: typeof en = {
@@ -26,4 +33,11 @@ export const es: typeof en = {
   loading: "Cargando escenas…",
   emptyTitle: "No hay escenas que mostrar",
   emptyMessage: "Añade una escena en OBS y aparecerá aquí.",
+  allHiddenTitle: "Todas las escenas están ocultas",
+  allHiddenMessage: "Abre Herramientas y luego Ocultar escenas para volver a mostrarlas.",
+  visibility: {
+    title: "Ocultar escenas",
+    heading: "Visibles en Control",
+    footnote: "Se guarda para {{venueName}}. Una escena oculta sigue en OBS y las secuencias pueden usarla.",
+  },
 };

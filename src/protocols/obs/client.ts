@@ -2,6 +2,7 @@ import type { Endpoint } from "../../platform/sockets";
 import type { DevicePlatform } from "../../platform/types";
 import { ignoreFailure } from "../../shared/async";
 import { isRecord, requireString } from "../../shared/json";
+import { COLLECTION_SWITCH_TIMEOUT_MS, createCollectionSwitch } from "./collectionSwitch";
 import { CloseCode, EventSubscription, OpCode, RPC_VERSION } from "./constants";
 import { ObsUnavailableError } from "./errors";
 import { createHeartbeat } from "./heartbeat";
@@ -11,7 +12,6 @@ import type { ObsRequester } from "./types";
 
 const CONNECT_TIMEOUT_MS = 5000;
 const SILENCE_TIMEOUT_MS = 5000;
-const COLLECTION_SWITCH_TIMEOUT_MS = 60_000;
 
 export type ConnectStage = "socket" | "handshake" | "authenticating";
 
@@ -39,6 +39,8 @@ export interface ObsClientHandlers {
 }
 
 export interface ObsClient extends ObsRequester {
+  /** Nothing else is sent from this call until the switch has ended, which can take 60 s. */
+  switchCollection(sceneCollectionName: string): Promise<void>;
   setMetersSubscribed(isSubscribed: boolean): void;
   /** While paused the client sends no heartbeat and tolerates silence. */
   setHeartbeatPaused(isPaused: boolean): void;
@@ -60,10 +62,14 @@ export function openObsClient(
   let sentSubscriptions = requestedSubscriptions;
 
   const channel = createRequestChannel((message) => {
-    // A request during a scene collection switch can crash OBS.
-    if (phase === "switching") throw new ObsUnavailableError("switching scene collection");
-    if (phase !== "identified") throw new ObsUnavailableError("not connected");
+    requireConnection();
+    collectionSwitch.requireSendable(message);
     sendMessage(message);
+  });
+  const collectionSwitch = createCollectionSwitch(channel, (isSwitching) => {
+    if (phase === "closed") return;
+    enterPhase(isSwitching ? "switching" : "identified");
+    handlers.onCollectionSwitch(isSwitching);
   });
   const heartbeat = createHeartbeat(() => ignoreFailure(channel.request("GetStudioModeEnabled")), fail);
   const connectTimer = setTimeout(fail, CONNECT_TIMEOUT_MS);
@@ -80,6 +86,10 @@ export function openObsClient(
     },
     onClose: fail,
   });
+
+  function requireConnection(): void {
+    if (phase !== "identified" && phase !== "switching") throw new ObsUnavailableError("not connected");
+  }
 
   function sendMessage({ opCode, payload }: Message): void {
     socket.send(JSON.stringify({ op: opCode, d: payload }));
@@ -121,9 +131,7 @@ export function openObsClient(
 
   function handleEvent({ eventType, eventData }: Message["payload"]): void {
     if (eventType === "CurrentSceneCollectionChanging" || eventType === "CurrentSceneCollectionChanged") {
-      const isSwitching = eventType === "CurrentSceneCollectionChanging";
-      enterPhase(isSwitching ? "switching" : "identified");
-      handlers.onCollectionSwitch(isSwitching);
+      collectionSwitch.setAnnounced(eventType === "CurrentSceneCollectionChanging");
     } else if (phase === "identified") {
       handlers.onEvent(requireString(eventType, "eventType"), isRecord(eventData) ? eventData : {});
     }
@@ -171,6 +179,10 @@ export function openObsClient(
   return {
     request: channel.request,
     requestBatch: channel.requestBatch,
+    async switchCollection(sceneCollectionName) {
+      requireConnection();
+      await collectionSwitch.request(sceneCollectionName);
+    },
     setMetersSubscribed(isSubscribed) {
       requestedSubscriptions =
         EventSubscription.standard | (isSubscribed ? EventSubscription.inputVolumeMeters : 0);

@@ -16,6 +16,10 @@ interface PendingRequest {
 }
 
 export interface RequestChannel extends ObsRequester {
+  /** Like `request`, for one that OBS answers only after long work. */
+  requestWithTimeout(timeoutMs: number, ...request: RequestArguments): Promise<unknown>;
+  /** Resolves when every request that is pending now has been answered or has failed. */
+  waitForPendingRequests(): Promise<unknown>;
   /** Throws when the response is malformed. A response to an expired request is ignored. */
   handleResponse(message: Message): void;
   rejectAll(error: Error): void;
@@ -29,6 +33,7 @@ export function createRequestChannel(sendMessage: (message: Message) => void): R
   async function exchange(
     { opCode, payload }: Message,
     expectedResultCount: number,
+    timeoutMs = REQUEST_TIMEOUT_MS,
   ): Promise<RequestResult[]> {
     const requestId = String(++requestCount);
     const completion = createDeferred<RequestResult[]>();
@@ -40,10 +45,7 @@ export function createRequestChannel(sendMessage: (message: Message) => void): R
       }
     }
     const pending: PendingRequest = { completion, expectedResultCount, transmit };
-    const timeoutTimer = setTimeout(
-      () => completion.reject(new ObsTimeoutError(REQUEST_TIMEOUT_MS)),
-      REQUEST_TIMEOUT_MS,
-    );
+    const timeoutTimer = setTimeout(() => completion.reject(new ObsTimeoutError(timeoutMs)), timeoutMs);
     pendingRequests.set(requestId, pending);
     transmit();
     try {
@@ -55,8 +57,15 @@ export function createRequestChannel(sendMessage: (message: Message) => void): R
     }
   }
 
-  async function request(...[requestType, requestData]: RequestArguments): Promise<unknown> {
-    const results = await exchange({ opCode: OpCode.request, payload: { requestType, requestData } }, 1);
+  async function requestWithTimeout(
+    timeoutMs: number,
+    ...[requestType, requestData]: RequestArguments
+  ): Promise<unknown> {
+    const results = await exchange(
+      { opCode: OpCode.request, payload: { requestType, requestData } },
+      1,
+      timeoutMs,
+    );
     const [result] = results as [RequestResult];
     if (!result.isSuccess) throw new ObsRequestError(requestType, result.code);
     return result.data;
@@ -70,7 +79,10 @@ export function createRequestChannel(sendMessage: (message: Message) => void): R
   }
 
   return {
-    request: request as ObsRequester["request"],
+    request: ((...request) => requestWithTimeout(REQUEST_TIMEOUT_MS, ...request)) as ObsRequester["request"],
+    requestWithTimeout,
+    waitForPendingRequests: () =>
+      Promise.allSettled([...pendingRequests.values()].map(({ completion }) => completion.promise)),
     requestBatch: requestBatch as ObsRequester["requestBatch"],
     handleResponse({ opCode, payload }) {
       const pending = pendingRequests.get(payload.requestId);
