@@ -5,6 +5,9 @@ import { GAP, TALL_LAYOUT_MIN_HEIGHT } from "../app/theme";
 import { SectionHeading } from "../components/SectionHeading";
 import { useIsWideLayout } from "../components/useIsWideLayout";
 import { AudioMixer } from "../features/audio/AudioMixer";
+import { CueBar } from "../features/cues/CueBar";
+import { CuePanelHost } from "../features/cues/CuePanel";
+import { useHasCues } from "../features/cues/hooks";
 import { useHasScenes } from "../features/scenes/hooks";
 import { MonitorPair } from "../features/scenes/MonitorPair";
 import { SceneGrid } from "../features/scenes/SceneGrid";
@@ -15,10 +18,16 @@ import { useSlideAddress } from "../features/slides/hooks";
 import { SlidesPanel } from "../features/slides/SlidesPanel";
 import { VenueTabLayout } from "./VenueTabLayout";
 
+/** Below this window height, a full-width monitor and the cues together would leave no room for scenes. */
+const FULL_MONITOR_MIN_HEIGHT = 700;
+
 function PhoneLayout(): ReactNode {
+  const { height } = useWindowDimensions();
+  const isMonitorCompact = useHasCues() && height < FULL_MONITOR_MIN_HEIGHT;
   return (
     <>
-      <SceneGrid header={<SceneMonitor role="program" />} />
+      <SceneGrid header={<SceneMonitor role="program" style={isMonitorCompact && styles.compactMonitor} />} />
+      <CueBar />
       <TransitionBar />
     </>
   );
@@ -34,7 +43,10 @@ function LandscapePhoneLayout(): ReactNode {
           <TransitionBar />
         </View>
       )}
-      <SceneGrid />
+      <View style={styles.mainColumn}>
+        <SceneGrid />
+        <CueBar />
+      </View>
     </View>
   );
 }
@@ -75,6 +87,7 @@ function TabletLayout({ isPortrait }: { isPortrait: boolean }): ReactNode {
         <View style={styles.mainColumn}>
           {!isPortrait && monitors}
           <SceneGrid />
+          <CueBar />
           <TransitionBar />
         </View>
         <SideColumn />
@@ -96,9 +109,11 @@ function ControlContent(): ReactNode {
 export function ControlScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <VenueTabLayout title={t("tabs.Control")} headerAction={<StudioModeToggle />}>
-      <ControlContent />
-    </VenueTabLayout>
+    <CuePanelHost>
+      <VenueTabLayout title={t("tabs.Control")} headerAction={<StudioModeToggle />}>
+        <ControlContent />
+      </VenueTabLayout>
+    </CuePanelHost>
   );
 }
 
@@ -106,6 +121,7 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: "row" },
   mainColumn: { flex: 1 },
   monitorColumn: { width: "44%", justifyContent: "space-between", marginRight: -GAP.lg },
+  compactMonitor: { width: "52%", alignSelf: "center" },
   monitors: { paddingHorizontal: GAP.lg, paddingTop: GAP.md },
   sideColumn: { width: 350, gap: GAP.md, paddingTop: GAP.md, paddingRight: GAP.lg, paddingBottom: GAP.sm },
   sidePanel: { flex: 1, gap: GAP.sm },

@@ -1,6 +1,23 @@
 import type { ReactNode } from "react";
-import { SheetLayout } from "../components/SheetLayout";
+import { useTranslation } from "react-i18next";
+import type { RouteProps } from "../app/navigation/types";
+import { EditorLoader } from "../components/form/EditorSheet";
+import { CueForm } from "../features/cues/CueForm";
+import { useCues } from "../features/cues/hooks";
 
-export function CueEditorScreen(): ReactNode {
-  return <SheetLayout title="CueEditor">{null}</SheetLayout>;
+export function CueEditorScreen({ route }: RouteProps<"CueEditor">): ReactNode {
+  const { t } = useTranslation();
+  const { cueId } = route.params;
+  const title = t(cueId === undefined ? "cues.newTitle" : "cues.editorTitle");
+  return (
+    <EditorLoader title={title} query={useCues()}>
+      {(cues) => (
+        <CueForm
+          title={title}
+          cue={cues.find(({ id }) => id === cueId)}
+          siblingNames={cues.filter(({ id }) => id !== cueId).map(({ name }) => name)}
+        />
+      )}
+    </EditorLoader>
+  );
 }

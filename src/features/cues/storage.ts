@@ -1,4 +1,5 @@
 import type { DatabaseReader, Transaction } from "../../shared/database/database";
+import { applyRename, type Rename } from "./renames";
 import type { Cue, CueInput, CueStep } from "./types";
 
 export function getCuesQueryKey(profileId: string): readonly string[] {
@@ -46,4 +47,16 @@ export async function writeCueOrder(
 
 export async function deleteCue(transaction: Transaction, profileId: string, cueId: string): Promise<void> {
   await transaction.query("DELETE FROM cues WHERE profile_id = ? AND id = ?", [profileId, cueId]);
+}
+
+export async function renameStepTargets(
+  transaction: Transaction,
+  profileId: string,
+  rename: Rename,
+): Promise<void> {
+  for (const cue of await listCues(transaction, profileId)) {
+    const steps = cue.steps.map((step) => applyRename(step, rename));
+    const isChanged = steps.some((step, index) => step !== cue.steps[index]);
+    if (isChanged) await writeCue(transaction, profileId, { ...cue, steps }, cue.id);
+  }
 }

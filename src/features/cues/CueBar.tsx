@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { GAP } from "../../app/theme";
+import { CueButton } from "./CueButton";
+import { CueStatusLine } from "./CueStatusLine";
+import { useCues, useCueTargets } from "./hooks";
+import { countMissingTargets } from "./targets";
+
+/** One row of cue buttons at a constant height; it scrolls sideways. A venue without cues shows nothing. */
+export function CueBar(): ReactNode {
+  const { data: cues } = useCues();
+  const targets = useCueTargets();
+  if (!cues?.length) return null;
+  return (
+    <View>
+      <CueStatusLine cues={cues} targets={targets} />
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        persistentScrollbar
+        contentContainerStyle={styles.buttons}
+      >
+        {cues.map((cue) => (
+          <CueButton key={cue.id} cue={cue} missingTargetCount={countMissingTargets(cue.steps, targets)} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexGrow: 1, gap: GAP.sm, paddingHorizontal: GAP.lg, paddingBottom: GAP.sm },
+});
