@@ -7,6 +7,17 @@ async function openCueList({ t, openVenue, press }: ScenarioContext): Promise<vo
   await press(t("settings.cues"));
 }
 
+async function dragLastRowUp({ page, capture }: ScenarioContext, stateName: string): Promise<void> {
+  const handle = page.getByTestId("drag-handle").last();
+  await handle.hover();
+  const { x = 0, y = 0 } = (await handle.boundingBox()) ?? {};
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y - 120, { steps: 20 });
+  await capture(stateName);
+  await page.mouse.up();
+  await page.waitForTimeout(DROP_DELAY_MS);
+}
+
 export const captureRun: Scenario = async ({ t, page, venue, openVenue, press, capture }) => {
   await openVenue();
   await capture("buttons");
@@ -25,14 +36,7 @@ export const captureRun: Scenario = async ({ t, page, venue, openVenue, press, c
 export const captureEditor: Scenario = async (context) => {
   const { t, page, venue, find, press, fill, capture } = context;
   await openCueList(context);
-  const handle = page.getByTestId("drag-handle").last();
-  await handle.hover();
-  const { x = 0, y = 0 } = (await handle.boundingBox()) ?? {};
-  await page.mouse.down();
-  await page.mouse.move(x + 20, y - 120, { steps: 20 });
-  await capture("list-dragging");
-  await page.mouse.up();
-  await page.waitForTimeout(DROP_DELAY_MS);
+  await dragLastRowUp(context, "list-dragging");
   await capture("list-reordered");
   await venue.obs.execute("RemoveInput", { inputName: "Band Mix" });
   await press("Sermon");
@@ -45,7 +49,13 @@ export const captureEditor: Scenario = async (context) => {
   await capture("volume");
   await press(t("common.done"));
   await find(t("cues.delete")).scrollIntoViewIfNeeded();
+  await dragLastRowUp(context, "step-dragging");
+  // A tap on a handle must not leave the list in its dragging state, in which the rows ignore taps.
+  await page.getByTestId("drag-handle").last().click({ delay: 200 });
   await capture("editor-end");
+  await press(t("cues.slideAction.blank"));
+  await capture("step-menu");
+  await press(t("cues.removeStep"));
   await press(t("common.save"));
   await find(t("common.save")).waitFor({ state: "hidden" });
   await press(t("common.done"));

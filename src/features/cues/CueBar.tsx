@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { GAP } from "../../app/theme";
+import { GAP, usePalette } from "../../app/theme";
 import { CueButton } from "./CueButton";
 import { CueStatusLine } from "./CueStatusLine";
 import { useCues, useCueTargets } from "./hooks";
@@ -8,11 +8,12 @@ import { countMissingTargets } from "./targets";
 
 /** One row of cue buttons at a constant height; it scrolls sideways. A venue without cues shows nothing. */
 export function CueBar(): ReactNode {
+  const palette = usePalette();
   const { data: cues } = useCues();
   const targets = useCueTargets();
   if (!cues?.length) return null;
   return (
-    <View>
+    <View style={[styles.bar, { borderColor: palette.divider }]}>
       <CueStatusLine cues={cues} targets={targets} />
       <ScrollView
         horizontal
@@ -29,5 +30,6 @@ export function CueBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
   buttons: { flexGrow: 1, gap: GAP.sm, paddingHorizontal: GAP.lg, paddingBottom: GAP.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useVenueSession } from "../../app/providers/sessionContext";
-import { CORNER, GAP, usePalette } from "../../app/theme";
+import { CORNER, usePalette } from "../../app/theme";
 import { AppText, COMPACT_FONT_SCALE } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { PressTarget } from "../../components/PressTarget";
@@ -68,14 +68,14 @@ export function CueButton({ cue, missingTargetCount }: CueButtonProps): ReactNod
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minWidth: 84,
+    minWidth: 80,
     maxWidth: 260,
     height: 48,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
-    paddingHorizontal: GAP.sm,
+    paddingHorizontal: 6,
     borderRadius: CORNER.md,
     borderWidth: 1,
     overflow: "hidden",

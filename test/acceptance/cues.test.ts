@@ -1,0 +1,4 @@
+import { startTestObs } from "../support/testObs";
+import { defineObsCueChecks } from "./obsCueChecks";
+
+defineObsCueChecks(startTestObs);

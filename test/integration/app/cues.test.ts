@@ -1,0 +1,4 @@
+import { defineObsCueChecks } from "../../acceptance/obsCueChecks";
+import { startRealObs } from "../../support/realObs";
+
+defineObsCueChecks(startRealObs);
