@@ -5,15 +5,11 @@ import { cryptography } from "../../src/platform/native/cryptography";
 import { sendHttpRequest } from "../../src/platform/native/http";
 import { lifecycleMonitor } from "../../src/platform/native/lifecycleMonitor";
 import { openSqlite } from "../../src/platform/native/sqlite";
-import { openWebSocket } from "../../src/platform/native/webSocket";
-import type { Sockets } from "../../src/platform/sockets";
 import type { DevicePlatform, SqlConnection } from "../../src/platform/types";
 import { DEMO_HOST, DEMO_PORTS } from "../demo/addresses";
 import { createRelaySockets } from "../relay/client";
 import { createSimulatedDevice, type DeviceControls } from "../sockets/simulatedDevice";
-
-const openBrowserWebSocket: Sockets["openWebSocket"] = (url, handlers) =>
-  openWebSocket(WebSocket, url, handlers);
+import { openBrowserWebSocket } from "./browserWebSocket";
 
 /** `isPersistent` keeps venues across reloads; otherwise each load is a fresh install. */
 export function createPreviewPlatform(isPersistent: boolean): {

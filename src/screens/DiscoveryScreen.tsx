@@ -14,9 +14,7 @@ export function DiscoveryScreen({ navigation }: RouteProps<"Discovery">): ReactN
       trailing={null}
     >
       {/* popTo returns to the editor that opened this sheet, or replaces the sheet with a new editor. */}
-      <DiscoveryPanel
-        onSelect={(discoveredEndpoint) => navigation.popTo("ProfileEditor", { discoveredEndpoint })}
-      />
+      <DiscoveryPanel onSelect={(discoveredHost) => navigation.popTo("ProfileEditor", { discoveredHost })} />
     </SheetLayout>
   );
 }

@@ -8,7 +8,7 @@ import { SetupShortcuts } from "../features/profiles/SetupShortcuts";
 
 export function ProfileEditorScreen({ route }: RouteProps<"ProfileEditor">): ReactNode {
   const { t } = useTranslation();
-  const { profileId, section, discoveredEndpoint } = route.params;
+  const { profileId, section, discoveredHost } = route.params;
   const title = t(profileId === undefined ? "profiles.newTitle" : "profiles.editTitle");
   return (
     <EditorLoader title={title} query={useProfileEditorData(profileId)}>
@@ -16,7 +16,7 @@ export function ProfileEditorScreen({ route }: RouteProps<"ProfileEditor">): Rea
         <ProfileForm
           title={title}
           section={section}
-          discoveredEndpoint={discoveredEndpoint}
+          discoveredHost={discoveredHost}
           header={profileId === undefined && <SetupShortcuts />}
           {...data}
         />

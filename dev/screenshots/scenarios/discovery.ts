@@ -1,12 +1,11 @@
-import { DEMO_HOST, DEMO_PORTS } from "../../demo/addresses";
+import { DEMO_HOST } from "../../demo/addresses";
 import type { Scenario } from "../scenario";
 
 export const captureSearch: Scenario = async ({ t, page, openApp, press, capture }) => {
   // Loopback refuses a connection at once, whereas an unused address on Wi-Fi stays silent.
-  await page.routeWebSocket(
-    ({ hostname, port }) => port === String(DEMO_PORTS.obs) && /\.\d{3}$/.test(hostname),
-    () => {},
-  );
+  const isSilentHost = ({ hostname }: URL): boolean => /\.\d{3}$/.test(hostname);
+  await page.route(isSilentHost, () => {});
+  await page.routeWebSocket(isSilentHost, () => {});
   await openApp("?empty");
   await capture("first-run");
   await press(t("discovery.find"));

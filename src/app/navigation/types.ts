@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { Endpoint } from "../../platform/sockets";
+import type { ObsHost } from "../../features/discovery/probe";
 
 export type VenueTabParams = {
   Control: undefined;
@@ -15,7 +15,7 @@ export type VenueTabParams = {
 export type RootStackParams = {
   Profiles: undefined;
   AppSettings: undefined;
-  ProfileEditor: { profileId?: string; section?: "slides"; discoveredEndpoint?: Endpoint };
+  ProfileEditor: { profileId?: string; section?: "slides"; discoveredHost?: ObsHost };
   Discovery: undefined;
   /** Without `link`, the screen asks for one to be pasted. */
   LinkReview: { link?: string };

@@ -6,14 +6,14 @@ import { ListRow } from "../../components/ListRow";
 import { RowGroup } from "../../components/RowGroup";
 import { ScrollContent } from "../../components/ScrollContent";
 import { StateMessage } from "../../components/StateMessage";
-import type { Endpoint } from "../../platform/sockets";
 import { PermissionMessage } from "../connection/PermissionMessage";
 import { useDiscovery } from "./hooks";
+import type { ObsHost } from "./probe";
 import { ScanProgress } from "./ScanProgress";
 
 interface DiscoveryPanelProps {
-  /** `endpoint` is undefined when the user chooses to type the address. */
-  onSelect(endpoint?: Endpoint): void;
+  /** `obsHost` is undefined when the user chooses to type the address. */
+  onSelect(obsHost?: ObsHost): void;
 }
 
 export function DiscoveryPanel({ onSelect }: DiscoveryPanelProps): ReactNode {
@@ -54,13 +54,13 @@ export function DiscoveryPanel({ onSelect }: DiscoveryPanelProps): ReactNode {
       <ScanProgress discovery={discovery} status={status} />
       {obsHosts.length > 0 && (
         <RowGroup title={t("discovery.resultsTitle")} footnote={t("discovery.resultsFootnote")}>
-          {obsHosts.map(({ host, port, isPasswordRequired }) => (
+          {obsHosts.map((obsHost) => (
             <ListRow
-              key={host}
+              key={obsHost.host}
               icon="desktop-outline"
-              title={host}
-              detail={t(isPasswordRequired ? "discovery.passwordRequired" : "discovery.noPassword")}
-              onPress={() => onSelect({ host, port })}
+              title={obsHost.host}
+              detail={t(obsHost.isPasswordRequired ? "discovery.passwordRequired" : "discovery.noPassword")}
+              onPress={() => onSelect(obsHost)}
             />
           ))}
         </RowGroup>

@@ -6,8 +6,8 @@ import { EditorSheet } from "../../components/form/EditorSheet";
 import { FormSection } from "../../components/form/FormSection";
 import { TextField } from "../../components/form/TextField";
 import { useEditorForm } from "../../components/form/useEditorForm";
-import type { Endpoint } from "../../platform/sockets";
 import { DEFAULT_OBS_PORT } from "../../protocols/obs/constants";
+import type { ObsHost } from "../discovery/probe";
 import { DEFAULT_SLIDE_PORT, parseProfileFields, toProfileFields } from "./form";
 import { LockPinFields } from "./LockPinFields";
 import { saveProfile } from "./storage";
@@ -23,7 +23,7 @@ interface ProfileFormProps {
   /** What a new venue starts with. */
   initialValues?: Partial<ProfileInput>;
   /** Each new object replaces the OBS host and port, and keeps the other fields. */
-  discoveredEndpoint?: Endpoint;
+  discoveredHost?: ObsHost;
   /** Shown above the fields. */
   header?: ReactNode;
 }
@@ -34,7 +34,7 @@ export function ProfileForm({
   siblingNames,
   section,
   initialValues,
-  discoveredEndpoint,
+  discoveredHost,
   header,
 }: ProfileFormProps): ReactNode {
   const { t } = useTranslation();
@@ -56,11 +56,11 @@ export function ProfileForm({
   }, [section, setFocus]);
 
   useEffect(() => {
-    if (!discoveredEndpoint) return;
+    if (!discoveredHost) return;
     const options = { shouldDirty: true, shouldValidate: true };
-    setValue("host", discoveredEndpoint.host, options);
-    setValue("port", String(discoveredEndpoint.port), options);
-  }, [discoveredEndpoint, setValue]);
+    setValue("host", discoveredHost.host, options);
+    setValue("port", String(discoveredHost.port), options);
+  }, [discoveredHost, setValue]);
 
   return (
     <EditorSheet title={title} editor={editor}>
@@ -82,7 +82,9 @@ export function ProfileForm({
         <TextField
           name="password"
           label={t("common.password")}
-          placeholder={t("common.optional")}
+          placeholder={t(
+            discoveredHost?.isPasswordRequired ? "discovery.passwordPlaceholder" : "common.optional",
+          )}
           isSecret
           nextName="slideHost"
         />

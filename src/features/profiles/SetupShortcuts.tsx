@@ -9,7 +9,7 @@ export function SetupShortcuts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <RowGroup>
+    <RowGroup footnote={t("discovery.cameraHint")}>
       <ListRow icon="wifi" title={t("discovery.find")} onPress={() => navigation.navigate("Discovery")} />
       <ListRow
         icon="link"

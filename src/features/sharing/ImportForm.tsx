@@ -27,7 +27,8 @@ export function ImportForm({ venue, siblingNames }: ImportFormProps): ReactNode 
     async save(input) {
       await importVenue(database, venue, input);
       await sessions.reloadProfiles();
-      toasts.show(t("sharing.imported"), "healthy");
+      // Inside an open venue, nothing else shows that the import succeeded.
+      if (sessions.store.getState().session) toasts.show(t("sharing.imported"), "healthy");
     },
   });
 

@@ -11,6 +11,7 @@ export const en = {
   resultsFootnote:
     "Not sure which one? OBS shows its address and password under Tools › WebSocket Server Settings › Show Connect Info.",
   passwordRequired: "Needs its password",
+  passwordPlaceholder: "Required by this OBS",
   noPassword: "No password needed",
   emptyTitle: "No OBS found",
   emptyMessage:
@@ -36,6 +37,7 @@ export const es: typeof en = {
   resultsFootnote:
     "¿No sabes cuál es? OBS muestra su dirección y su contraseña en Herramientas › Ajustes del servidor WebSocket › Mostrar información de conexión.",
   passwordRequired: "Pide contraseña",
+  passwordPlaceholder: "Este OBS la pide",
   noPassword: "No pide contraseña",
   emptyTitle: "No se encontró OBS",
   emptyMessage:
