@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../app/providers/servicesContext";
+import { useOpenVenue } from "../connection/useOpenVenue";
 import { deleteProfile, duplicateProfile } from "./storage";
 import type { Profile } from "./types";
 
@@ -8,6 +9,7 @@ import type { Profile } from "./types";
 export function useProfileMenu(): (profile: Profile) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openVenue = useOpenVenue();
   const { sessions, database, dialogs, lock, reportFailure } = useServices();
 
   async function authorizeAndDuplicate(profile: Profile): Promise<void> {
@@ -28,6 +30,7 @@ export function useProfileMenu(): (profile: Profile) => Promise<void> {
     const choice = await dialogs.choose({
       title: profile.name,
       choices: [
+        { id: "check", label: t("check.title"), icon: "checkmark-done-circle-outline" },
         { id: "edit", label: t("common.edit"), icon: "create-outline" },
         { id: "share", label: t("sharing.shareVenue"), icon: "share-outline" },
         { id: "duplicate", label: t("profiles.duplicate"), icon: "copy-outline" },
@@ -35,6 +38,7 @@ export function useProfileMenu(): (profile: Profile) => Promise<void> {
       ],
     });
     if (choice === null) return;
+    if (choice === "check") return void (await openVenue(profile.id, "check"));
     if (choice === "edit") return navigation.navigate("ProfileEditor", { profileId: profile.id });
     if (choice === "share") return navigation.navigate("ShareVenue", { profileId: profile.id });
     try {

@@ -1,0 +1,4 @@
+import { startTestObs } from "../support/testObs";
+import { defineObsVenueChecks } from "./obsVenueChecks";
+
+defineObsVenueChecks(startTestObs);

@@ -1,0 +1,4 @@
+import { defineObsVenueChecks } from "../../acceptance/obsVenueChecks";
+import { startRealObs } from "../../support/realObs";
+
+defineObsVenueChecks(startRealObs);
