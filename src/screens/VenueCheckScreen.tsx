@@ -32,7 +32,7 @@ export function VenueCheckScreen(): ReactNode {
       <WifiBanner />
       <ScrollContent>
         <VerdictCard state={state} onRestart={restartCheck} onEnterVenue={enterVenue} />
-        <CheckGroups rows={state.rows} />
+        <CheckGroups state={state} />
       </ScrollContent>
     </SheetLayout>
   );

@@ -2,9 +2,10 @@ import { act, screen } from "@testing-library/react-native";
 import { saveInputVisibility } from "../../src/features/audio/storage";
 import { openVenue, press } from "../support/app";
 import { addAudioInputs } from "../support/audio";
-import { startFullVenue } from "../support/fullVenue";
+import { createDeviceSeed, startFullVenue } from "../support/fullVenue";
+import { startTestCamera } from "../support/testCamera";
 import { startTestObs } from "../support/testObs";
-import { getSetCommands } from "../support/testProjector";
+import { getSetCommands, startTestProjector } from "../support/testProjector";
 import { OPENLP_PASSWORD } from "../support/testSlides";
 import { findRow, findVerdict, openCheck } from "../support/venueCheck";
 import { waitUntil } from "../support/waitUntil";
@@ -45,6 +46,24 @@ describe("results", () => {
 
     expect(await findVerdict("Almost ready")).toBeOnTheScreen();
     expect(await findRow(/^Disk space, needs attention, Only 2.0 GB free/)).toBeOnTheScreen();
+  });
+
+  test("groups with problems come first, worst first", async () => {
+    const { obs, projector, venueOptions } = await startFullVenue();
+    await obs.execute("SetInputMute", { inputName: "Pulpit Mic", inputMuted: true });
+    projector.state.errorStatus = "020000";
+    await openCheck(venueOptions);
+
+    await findVerdict("Not ready yet");
+
+    const headings = screen.getAllByRole("heading", { name: /^(OBS|Cameras|Slides|Projectors|Audio)$/ });
+    expect(headings.map(({ props }) => props.children)).toEqual([
+      "Projectors",
+      "Audio",
+      "OBS",
+      "Cameras",
+      "Slides",
+    ]);
   });
 
   test("a hidden audio input has no row", async () => {
@@ -116,6 +135,21 @@ describe("results", () => {
     await openCheck(venueOptions);
 
     expect(await findRow(/^Front, failed, Projector password wrong/)).toBeOnTheScreen();
+  });
+
+  test("a venue with 64 inputs, 8 cameras and 8 projectors, all silent, gets a verdict", async () => {
+    const inputs = Array.from({ length: 64 }, (_, index) => ({ ...SILENT_INPUT, inputName: `Mic ${index}` }));
+    const startEight = (startDevice) => Promise.all(Array.from({ length: 8 }, startDevice));
+    const cameras = await startEight(() => startTestCamera({ replyStyle: "silent" }));
+    const projectors = await startEight(() => startTestProjector({ deviations: { isSilent: true } }));
+    const seed = createDeviceSeed(
+      cameras.map(({ port }) => port),
+      projectors.map(({ port }) => port),
+    );
+
+    await openCheck({ obs: await startTestObs({ inputs }), seed });
+
+    expect(await screen.findByText("16 to fix · 64 to look at · 2 ready")).toBeOnTheScreen();
   });
 });
 

@@ -1,8 +1,9 @@
 import { writeCamera } from "../../src/features/cameras/storage";
+import { saveProjector } from "../../src/features/projectors/storage";
 import { addAudioInputs } from "./audio";
 import { buildCamera, startTestCamera } from "./testCamera";
 import { startTestObs } from "./testObs";
-import { createProjectorSeed, startTestProjector } from "./testProjector";
+import { buildProjector, createProjectorSeed, startTestProjector } from "./testProjector";
 import { buildSlideFields, startTestOpenLp } from "./testSlides";
 
 /**
@@ -23,4 +24,17 @@ export async function startFullVenue() {
   }
 
   return { obs, camera, openLp, projector, venueOptions: { obs, profile: buildSlideFields(openLp), seed } };
+}
+
+/** Returns a `seed` that saves a camera for each of `cameraPorts` and a projector for each of `projectorPorts`. */
+export function createDeviceSeed(cameraPorts: number[], projectorPorts: number[]) {
+  return async (database, profileId) => {
+    for (const [index, port] of cameraPorts.entries()) {
+      const camera = buildCamera({ name: `Camera ${index + 1}`, port });
+      await database.transact((transaction) => writeCamera(transaction, profileId, camera));
+    }
+    for (const [index, port] of projectorPorts.entries()) {
+      await saveProjector(database, profileId, buildProjector({ name: `Projector ${index + 1}`, port }));
+    }
+  };
 }

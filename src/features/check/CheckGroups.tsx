@@ -5,27 +5,22 @@ import { GAP } from "../../app/theme";
 import { Card } from "../../components/Card";
 import { ProgressStep } from "../../components/ProgressStep";
 import { SectionHeading } from "../../components/SectionHeading";
-import { CHECK_GROUPS, type CheckRow } from "./state";
+import { selectSections, type CheckState } from "./state";
 
 const MemoizedStep = memo(ProgressStep);
 
-/** One card for each group that has rows. */
-export function CheckGroups({ rows }: { rows: readonly CheckRow[] }): ReactNode {
+export function CheckGroups({ state }: { state: CheckState }): ReactNode {
   const { t } = useTranslation();
-  return CHECK_GROUPS.map((group) => {
-    const groupRows = rows.filter((row) => row.group === group);
-    if (groupRows.length === 0) return null;
-    return (
-      <View key={group} style={styles.group}>
-        <SectionHeading title={t(`check.group.${group}`)} />
-        <Card style={styles.card}>
-          {groupRows.map(({ id, title, detail, status }) => (
-            <MemoizedStep key={id} title={title} detail={detail ?? t("check.testing")} status={status} />
-          ))}
-        </Card>
-      </View>
-    );
-  });
+  return selectSections(state).map(({ group, rows }) => (
+    <View key={group} style={styles.group}>
+      <SectionHeading title={t(`check.group.${group}`)} />
+      <Card style={styles.card}>
+        {rows.map(({ id, title, detail, status }) => (
+          <MemoizedStep key={id} title={title} detail={detail ?? t("check.testing")} status={status} />
+        ))}
+      </Card>
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({

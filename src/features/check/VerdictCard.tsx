@@ -28,10 +28,12 @@ const PROGRESS_SEGMENTS = [
 
 const COUNTED_STATUSES = ["failed", "warning", "done", "waiting"] as const;
 
-/** For example "1 to fix · 8 ready". */
+/** For example "1 to fix · 8 ready". A line breaks only between two counts. */
 function describeCounts(t: TFunction, state: CheckState): string {
   return COUNTED_STATUSES.filter((status) => countRows(state, status) > 0)
-    .map((status) => t(`check.count.${status}`, { count: countRows(state, status) }))
+    .map((status) =>
+      t(`check.count.${status}`, { count: countRows(state, status) }).replaceAll(" ", "\u00a0"),
+    )
     .join(" · ");
 }
 

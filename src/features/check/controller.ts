@@ -8,7 +8,7 @@ import { applyRow, INITIAL_CHECK_STATE, type CheckState } from "./state";
 import type { CheckContext } from "./types";
 
 /** Just above the 5 s after which the OBS and projector clients report a timeout themselves. */
-export const CHECK_TIMEOUT_MS = 5500;
+const CHECK_TIMEOUT_MS = 5500;
 
 /**
  * Tests every device of the venue in parallel, with queries only, and calls `listener` on each change.
@@ -23,11 +23,15 @@ export function startVenueCheck(
   const unsubscribe = store.subscribe((state) => listener(state));
   const abortController = new AbortController();
   const timer = setTimeout(() => abortController.abort(), CHECK_TIMEOUT_MS);
+  const abortResult = new Promise<null>((resolve) =>
+    abortController.signal.addEventListener("abort", () => resolve(null)),
+  );
   const context: CheckContext = {
     services,
     session,
     store,
     signal: abortController.signal,
+    raceWithAbort: (promise) => Promise.race([promise, abortResult]),
     startRow(row) {
       store.setState((state) => applyRow(state, { ...row, status: "running" }));
       return (result) => store.setState((state) => applyRow(state, { ...row, ...result }));

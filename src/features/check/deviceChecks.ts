@@ -1,21 +1,22 @@
+import type { Sockets } from "../../platform/sockets";
 import { formatAddress } from "../../shared/validation/address";
 import { listCameras } from "../cameras/storage";
 import { listProjectors } from "../projectors/storage";
+import { probeSlideServer } from "../slides/probe";
 import { getSlideServer } from "../slides/state";
 import { describeProjectorResult, describeSlideResult } from "./results";
 import type { CheckGroup, CheckResult } from "./state";
 import type { CheckContext } from "./types";
-import { raceWithAbort } from "./waiting";
 
 /** Tests every device of `deviceList` in parallel, each in its own row. */
 async function checkDevices<Device extends { id: string; name: string }>(
-  { services, signal, startRow }: CheckContext,
+  { services, raceWithAbort, startRow }: CheckContext,
   group: CheckGroup,
   deviceList: Promise<Device[]>,
   testDevice: (device: Device) => Promise<CheckResult>,
 ): Promise<void> {
   const { t } = services.i18n;
-  const devices = await raceWithAbort(deviceList, signal).catch(() => null);
+  const devices = await raceWithAbort(deviceList).catch(() => null);
   if (!devices) {
     const setResult = startRow({ group, id: "setup", title: t(`check.group.${group}`) });
     return setResult({ status: "failed", detail: t("check.setupUnreadable") });
@@ -29,11 +30,11 @@ async function checkDevices<Device extends { id: string; name: string }>(
 }
 
 export function checkCameras(context: CheckContext): Promise<void> {
-  const { session, services, signal } = context;
+  const { session, services, raceWithAbort } = context;
   const { t } = services.i18n;
   const cameras = listCameras(services.database, session.profileId);
   return checkDevices(context, "cameras", cameras, async ({ id, host }) => {
-    const response = await raceWithAbort(session.cameras.testCamera(id), signal).catch(() => null);
+    const response = await raceWithAbort(session.cameras.testCamera(id)).catch(() => null);
     return response === null
       ? { status: "failed", detail: t("check.camera.unreachable", { host }) }
       : { status: "done", detail: t("check.camera.ready") };
@@ -41,19 +42,37 @@ export function checkCameras(context: CheckContext): Promise<void> {
 }
 
 export function checkProjectors(context: CheckContext): Promise<void> {
-  const { session, services, signal } = context;
+  const { session, services, raceWithAbort } = context;
   const projectors = listProjectors(services.database, session.profileId);
   return checkDevices(context, "projectors", projectors, async ({ id }) => {
-    const report = await raceWithAbort(session.projectors.readStatus(id), signal).catch(() => null);
+    const report = await raceWithAbort(session.projectors.readStatus(id)).catch(() => null);
     return describeProjectorResult(services.i18n.t, report);
   });
 }
 
-export async function checkSlides({ session, services, signal, startRow }: CheckContext): Promise<void> {
+/** Returns `sockets` with HTTP requests that `signal` aborts too. Hermes has no `AbortSignal.any`. */
+function linkHttpToSignal(sockets: Sockets, signal: AbortSignal): Sockets {
+  return {
+    ...sockets,
+    async sendHttpRequest(request) {
+      if (signal.aborted) throw new Error(`${request.url} was requested after the abort`);
+      const abortController = new AbortController();
+      for (const source of [signal, request.signal]) {
+        source.addEventListener("abort", () => abortController.abort());
+      }
+      return sockets.sendHttpRequest({ ...request, signal: abortController.signal });
+    },
+  };
+}
+
+export async function checkSlides(context: CheckContext): Promise<void> {
+  const { session, services, signal, raceWithAbort, startRow } = context;
   const { t } = services.i18n;
   const server = getSlideServer(session.profile.getState());
   if (!server) return;
   const setResult = startRow({ group: "slides", id: "server", title: t("check.slides.title") });
-  const probe = await raceWithAbort(session.slides.probeServer(), signal);
+  const probe = await raceWithAbort(
+    probeSlideServer(linkHttpToSignal(services.platform.sockets, signal), server),
+  );
   setResult(describeSlideResult(t, probe, formatAddress(server)));
 }

@@ -1,3 +1,4 @@
+import type { StoreApi } from "zustand";
 import type { AudioInput, InputLevel } from "../../protocols/obs/audio";
 import { createDeferred } from "../../shared/async";
 import { isActiveLevel } from "../audio/levels";
@@ -8,18 +9,34 @@ import { selectFreeDiskSpaceMb, selectIsDiskSpaceLow } from "../output/selectors
 import { describeAudioResult } from "./results";
 import { applyGroupRemoval, type CheckResult } from "./state";
 import type { CheckContext } from "./types";
-import { raceWithAbort, waitForState } from "./waiting";
 
 /** Spans a pause between two sentences. */
 const METERING_DURATION_MS = 3000;
 
-async function testConnection({ session, services, signal }: CheckContext): Promise<CheckResult> {
+/** Resolves to true when `predicate` holds for the state of `store`, or to false when the run aborts first. */
+async function waitForState<State>(
+  { raceWithAbort }: CheckContext,
+  store: StoreApi<State>,
+  predicate: (state: State) => boolean,
+): Promise<boolean> {
+  if (predicate(store.getState())) return true;
+  const match = createDeferred<true>();
+  const unsubscribe = store.subscribe((state) => {
+    if (predicate(state)) match.resolve(true);
+  });
+  const isMatch = await raceWithAbort(match.promise);
+  unsubscribe();
+  return isMatch ?? false;
+}
+
+async function testConnection(context: CheckContext): Promise<CheckResult> {
+  const { session, services, raceWithAbort } = context;
   const { t } = services.i18n;
   const { obs, output } = session;
   const initialState = obs.store.getState();
   const isDisconnected = initialState.status === "failed" || initialState.status === "reconnecting";
   if (isDisconnected && !isFinalFailure(initialState.failure)) obs.retry();
-  await waitForState(obs.store, (state) => selectIsReady(state) || state.status === "failed", signal);
+  await waitForState(context, obs.store, (state) => selectIsReady(state) || state.status === "failed");
 
   const state = obs.store.getState();
   if (state.status !== "connected") {
@@ -28,7 +45,7 @@ async function testConnection({ session, services, signal }: CheckContext): Prom
     return { status: "failed", detail };
   }
   // An open socket can outlive OBS by seconds, so only a response proves that it is reachable.
-  const response = await raceWithAbort(output.refresh(), signal).catch(() => null);
+  const response = await raceWithAbort(output.refresh()).catch(() => null);
   return response === null
     ? { status: "failed", detail: t("check.obs.notAnswering") }
     : { status: "done", detail: t("check.obs.ready") };
@@ -46,7 +63,7 @@ function getDiskResult({ session, services: { i18n } }: CheckContext): CheckResu
 
 /** Meters `inputs` until each is audible or `METERING_DURATION_MS` has passed. */
 async function checkInputs(context: CheckContext, inputs: AudioInput[]): Promise<void> {
-  const { session, services, signal, startRow } = context;
+  const { session, services, raceWithAbort, startRow } = context;
   const { t } = services.i18n;
   const pendingRows = new Map(
     inputs.map((input) => [
@@ -71,7 +88,7 @@ async function checkInputs(context: CheckContext, inputs: AudioInput[]): Promise
     }
     if (pendingRows.size === 0) meteringEnd.resolve();
   });
-  await raceWithAbort(meteringEnd.promise, signal);
+  await raceWithAbort(meteringEnd.promise);
   clearTimeout(timer);
   unsubscribe();
 
@@ -87,7 +104,7 @@ async function checkInputs(context: CheckContext, inputs: AudioInput[]): Promise
 
 /** Checks the connection, and through it the disk space and each visible audio input. */
 export async function checkObs(context: CheckContext): Promise<void> {
-  const { session, services, store, signal, startRow } = context;
+  const { session, services, store, startRow } = context;
   const { t } = services.i18n;
   const setConnectionResult = startRow({ group: "obs", id: "connection", title: t("check.obs.title") });
   const setDiskResult = startRow({ group: "obs", id: "disk", title: t("check.disk.title") });
@@ -103,7 +120,7 @@ export async function checkObs(context: CheckContext): Promise<void> {
   setDiskResult(getDiskResult(context));
 
   const audioStore = session.audio.store;
-  if (!(await waitForState(audioStore, (state) => state.isCurrent && selectIsLoaded(state), signal))) {
+  if (!(await waitForState(context, audioStore, (state) => state.isCurrent && selectIsLoaded(state)))) {
     return setAudioResult({ status: "warning", detail: t("check.audio.noLevels") });
   }
   const inputs = selectVisibleInputs(audioStore.getState());

@@ -1,7 +1,7 @@
 import type { StepStatus } from "../../components/ProgressStep";
 
-/** In display order. Audio is last because it can have dozens of rows. */
-export const CHECK_GROUPS = ["obs", "cameras", "slides", "projectors", "audio"] as const;
+/** Audio is last because it can have dozens of rows. */
+const CHECK_GROUPS = ["obs", "cameras", "slides", "projectors", "audio"] as const;
 
 export type CheckGroup = (typeof CHECK_GROUPS)[number];
 
@@ -25,6 +25,8 @@ export interface CheckState {
 
 export type Verdict = Exclude<StepStatus, "waiting">;
 
+const SEVERITIES: Partial<Record<StepStatus, number>> = { warning: 1, failed: 2 };
+
 export const INITIAL_CHECK_STATE: CheckState = { rows: [], isFinished: false };
 
 /** Replaces the row with the same group and id, or appends `row`. */
@@ -41,6 +43,18 @@ export function applyGroupRemoval(state: CheckState, group: CheckGroup): CheckSt
 
 export function countRows({ rows }: CheckState, ...statuses: StepStatus[]): number {
   return rows.filter(({ status }) => statuses.includes(status)).length;
+}
+
+function getSeverity({ status }: CheckRow): number {
+  return SEVERITIES[status] ?? 0;
+}
+
+/** The groups that have rows. Rows stay in place during a run; afterwards problems come first, worst first. */
+export function selectSections({ rows, isFinished }: CheckState): { group: CheckGroup; rows: CheckRow[] }[] {
+  const orderedRows = CHECK_GROUPS.flatMap((group) => rows.filter((row) => row.group === group));
+  if (isFinished) orderedRows.sort((first, second) => getSeverity(second) - getSeverity(first));
+  const groups = new Set(orderedRows.map(({ group }) => group));
+  return [...groups].map((group) => ({ group, rows: orderedRows.filter((row) => row.group === group) }));
 }
 
 export function selectVerdict(state: CheckState): Verdict {

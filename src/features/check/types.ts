@@ -10,6 +10,8 @@ export interface CheckContext {
   store: StoreApi<CheckState>;
   /** Aborts at the run's timeout, and when the run is cancelled. */
   signal: AbortSignal;
+  /** Settles like `promise`, or resolves to null as soon as `signal` aborts. */
+  raceWithAbort<Value>(promise: Promise<Value>): Promise<Value | null>;
   /** Shows `row` as running, and returns the function that sets its result. */
   startRow(row: Omit<CheckRow, keyof CheckResult>): (result: CheckResult) => void;
 }
