@@ -34,7 +34,7 @@ export const captureRun: Scenario = async ({ t, page, venue, openVenue, press, c
 };
 
 export const captureEditor: Scenario = async (context) => {
-  const { t, page, venue, find, press, fill, capture } = context;
+  const { t, venue, find, press, fill, capture } = context;
   await openCueList(context);
   await dragLastRowUp(context, "list-dragging");
   await capture("list-reordered");
@@ -49,9 +49,6 @@ export const captureEditor: Scenario = async (context) => {
   await capture("volume");
   await press(t("common.done"));
   await find(t("cues.delete")).scrollIntoViewIfNeeded();
-  await dragLastRowUp(context, "step-dragging");
-  // A tap on a handle must not leave the list in its dragging state, in which the rows ignore taps.
-  await page.getByTestId("drag-handle").last().click({ delay: 200 });
   await capture("editor-end");
   await press(t("cues.slideAction.blank"));
   await capture("step-menu");
