@@ -34,19 +34,20 @@ export const captureTransitions: Scenario = async ({ t, venue, openVenue, press,
 };
 
 export const captureMedia: Scenario = async (context) => {
-  const { t, venue, openVenue, press, capture } = context;
+  const { t, venue, page, openVenue, capture } = context;
   await venue.obs.execute("CreateInput", {
     sceneName: "Sermon",
     inputName: LONG_NAME,
     inputKind: "ffmpeg_source",
   });
+  const mediaAction = "OBS_WEBSOCKET_MEDIA_INPUT_ACTION_PLAY";
+  await venue.obs.execute("TriggerMediaInputAction", { inputName: LONG_NAME, mediaAction });
+  await venue.obs.execute("SetMediaInputCursor", { inputName: LONG_NAME, mediaCursor: 47_000 });
   await openVenue();
   await openTool(context, t("obsTools.media.title"));
-  await press(`${t("obsTools.media.play")} ${LONG_NAME}`);
-  await venue.obs.execute("SetMediaInputCursor", { inputName: LONG_NAME, mediaCursor: 47_000 });
   await capture("media");
   for (const inputName of [LONG_NAME, "Playback"]) await venue.obs.execute("RemoveInput", { inputName });
-  await context.page.getByText(t("obsTools.media.emptyTitle")).waitFor();
+  await page.getByText(t("obsTools.media.emptyTitle")).waitFor();
   await capture("media-empty");
 };
 
@@ -66,7 +67,7 @@ export const captureCollections: Scenario = async (context) => {
   const { t, venue, page, openVenue, press, capture } = context;
   venue.obs.collections.timing.switchDurationMs = 2500;
   await openVenue();
-  await openTool(context, t("obsTools.collections.title"));
+  await openTool(context, t("obsTools.menu.collections"));
   await press("Wedding", "radio");
   await capture("collection-confirm");
   await press(t("obsTools.collections.confirm"));
@@ -79,7 +80,7 @@ export const captureCollections: Scenario = async (context) => {
 export const captureHiddenScenes: Scenario = async (context) => {
   const { t, openVenue, press, capture } = context;
   await openVenue();
-  await openTool(context, t("scenes.visibility.title"));
+  await openTool(context, t("obsTools.menu.visibility"));
   for (const sceneName of ["Lyrics", "Notices"]) await press(sceneName, "checkbox");
   await capture("hide-scenes");
   for (const sceneName of ["Welcome", "Wide", "Sermon", "Worship"]) await press(sceneName, "checkbox");

@@ -19,9 +19,9 @@ export function ControlToolsButton(): ReactNode {
       choices: [
         { id: "SceneSources", icon: "layers-outline", label: t("obsTools.sources.title") },
         { id: "MediaInputs", icon: "play-circle-outline", label: t("obsTools.media.title") },
-        { id: "TransitionOptions", icon: "swap-horizontal", label: t("obsTools.transition.title") },
-        { id: "SceneVisibility", icon: "eye-off-outline", label: t("scenes.visibility.title") },
-        { id: "SceneCollections", icon: "albums-outline", label: t("obsTools.collections.title") },
+        { id: "TransitionOptions", icon: "swap-horizontal", label: t("obsTools.menu.transition") },
+        { id: "SceneVisibility", icon: "eye-off-outline", label: t("obsTools.menu.visibility") },
+        { id: "SceneCollections", icon: "albums-outline", label: t("obsTools.menu.collections") },
       ],
     });
     if (routeName) navigation.navigate(routeName);

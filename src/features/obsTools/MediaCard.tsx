@@ -61,9 +61,7 @@ export const MediaCard = memo(function MediaCard({
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="title" numberOfLines={2}>
-            {name}
-          </AppText>
+          <AppText variant="title">{name}</AppText>
           <AppText variant="detail" color={playback === "failed" ? "danger" : "textMuted"}>
             {isOnProgram ? playbackText : t("obsTools.media.offProgram", { playback: playbackText })}
           </AppText>
@@ -82,6 +80,7 @@ export const MediaCard = memo(function MediaCard({
         />
         <Button
           icon={mainButton}
+          style={styles.mainButton}
           title={t(`obsTools.media.${mainButton}`)}
           label={`${t(`obsTools.media.${mainButton}`)} ${name}`}
           disabled={isDisabled}
@@ -96,6 +95,7 @@ const styles = StyleSheet.create({
   card: { padding: 14, gap: GAP.md },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: GAP.sm },
   texts: { flex: 1 },
+  mainButton: { flex: 1.2 },
   progress: { gap: 6 },
   track: { height: 6, flexDirection: "row", borderRadius: CORNER.round, overflow: "hidden" },
 });

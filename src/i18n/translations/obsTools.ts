@@ -1,5 +1,6 @@
 export const en = {
   tools: "Tools",
+  menu: { transition: "Transition style", visibility: "Hide scenes", collections: "Scene collection" },
   changeIgnored: "OBS did not do it. Check the computer for a message.",
   switchingMessage: "This can take up to a minute.",
   disconnectedTitle: "OBS is not connected",
@@ -25,7 +26,7 @@ export const en = {
     emptyMessage: "Add a source in OBS, or choose another scene above.",
   },
   transition: {
-    title: "Transition style",
+    title: "Transitions",
     change: "{{name}}, change the transition",
     type: "Style",
     footnote: "Used for every scene change, unless a scene has its own transition in OBS.",
@@ -81,7 +82,7 @@ export const en = {
     },
   },
   collections: {
-    title: "Scene collection",
+    title: "Collections",
     footnote: "A collection is a whole set of scenes and sources. Create them in OBS.",
     confirmTitle: "Switch to {{name}}?",
     confirmMessage: "OBS replaces every scene and source. Its controls pause meanwhile, for up to a minute.",
@@ -95,6 +96,11 @@ export const en = {
 
 export const es: typeof en = {
   tools: "Herramientas",
+  menu: {
+    transition: "Tipo de transición",
+    visibility: "Ocultar escenas",
+    collections: "Colección de escenas",
+  },
   changeIgnored: "OBS no lo ha hecho. Mira si hay un aviso en el equipo.",
   switchingMessage: "Puede tardar hasta un minuto.",
   disconnectedTitle: "OBS no está conectado",
@@ -120,7 +126,7 @@ export const es: typeof en = {
     emptyMessage: "Añade una fuente en OBS o elige otra escena arriba.",
   },
   transition: {
-    title: "Tipo de transición",
+    title: "Transiciones",
     change: "{{name}}, cambiar la transición",
     type: "Tipo",
     footnote: "Se usa en cada cambio de escena, salvo que la escena tenga su propia transición en OBS.",
@@ -176,14 +182,14 @@ export const es: typeof en = {
     },
   },
   collections: {
-    title: "Colección de escenas",
+    title: "Colecciones",
     footnote: "Una colección es un juego completo de escenas y fuentes. Se crean en OBS.",
     confirmTitle: "¿Cambiar a {{name}}?",
     confirmMessage:
       "OBS sustituye todas las escenas y fuentes. Sus controles se detienen mientras tanto, hasta un minuto.",
     confirm: "Cambiar",
     switched: "Se cambió a {{name}}",
-    liveTitle: "No mientras estás en directo",
+    liveTitle: "No mientras estás en vivo",
     liveMessage: "Detén antes la emisión y la grabación.",
     refusedWhileLive: "No se cambió: OBS está emitiendo o grabando.",
   },

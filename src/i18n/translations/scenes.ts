@@ -36,7 +36,7 @@ export const es: typeof en = {
   allHiddenTitle: "Todas las escenas están ocultas",
   allHiddenMessage: "Abre Herramientas y luego Ocultar escenas para volver a mostrarlas.",
   visibility: {
-    title: "Ocultar escenas",
+    title: "Visibilidad",
     heading: "Visibles en Control",
     footnote: "Se guarda para {{venueName}}. Una escena oculta sigue en OBS y las secuencias pueden usarla.",
   },
