@@ -34,7 +34,7 @@ export function ReorderableList<Item extends { id: string }>({
   function moveRow(fromIndex: number, toIndex: number): void {
     onReorder(moveItem(items, fromIndex, toIndex));
     AccessibilityInfo.announceForAccessibility(
-      t("cues.reorder.moved", { number: toIndex + 1, total: items.length }),
+      t("common.reorder.moved", { number: toIndex + 1, total: items.length }),
     );
   }
 

@@ -42,8 +42,8 @@ export function ReorderableRow({
   const playHaptic = useHaptics();
   const subtitle = warning ?? detail;
   const actions = [
-    { name: "moveUp", label: t("cues.reorder.moveUp"), handler: onMoveUp },
-    { name: "moveDown", label: t("cues.reorder.moveDown"), handler: onMoveDown },
+    { name: "moveUp", label: t("common.reorder.moveUp"), handler: onMoveUp },
+    { name: "moveDown", label: t("common.reorder.moveDown"), handler: onMoveDown },
   ].filter(({ handler }) => handler);
 
   return (

@@ -11,9 +11,6 @@ import { startTestObs } from "../support/testObs";
 import { buildProjector, startTestProjector } from "../support/testProjector";
 import { waitUntil } from "../support/waitUntil";
 
-// Metro resolves this package's "react-native" field. Jest resolves "main", whose worklets predate Reanimated 3.
-jest.mock("react-native-draggable-flatlist", () => jest.requireActual("react-native-draggable-flatlist/src"));
-
 const WIDE = buildSceneStep("Wide");
 const SERMON = buildSceneStep("Sermon");
 

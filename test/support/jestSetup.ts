@@ -6,6 +6,9 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// Metro resolves this package's "react-native" field. Jest resolves "main", whose worklets predate Reanimated 3.
+jest.mock("react-native-draggable-flatlist", () => jest.requireActual("react-native-draggable-flatlist/src"));
+
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => {

@@ -71,8 +71,8 @@ export function useStepEditor(
     const index = rows.findIndex(({ id }) => id === row.id);
     const choices = [
       { id: "change", label: t("cues.changeStep"), icon: "create-outline" },
-      { id: "moveUp", label: t("cues.reorder.moveUp"), icon: "arrow-up" },
-      { id: "moveDown", label: t("cues.reorder.moveDown"), icon: "arrow-down" },
+      { id: "moveUp", label: t("common.reorder.moveUp"), icon: "arrow-up" },
+      { id: "moveDown", label: t("common.reorder.moveDown"), icon: "arrow-down" },
       { id: "remove", label: t("cues.removeStep"), icon: "trash-outline", isDestructive: true },
     ] as const;
     const action = await dialogs.choose({

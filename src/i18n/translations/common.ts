@@ -22,6 +22,7 @@ export const en = {
   discardMessage: "What you typed has not been saved.",
   discard: "Discard",
   keepEditing: "Keep editing",
+  reorder: { moveUp: "Move up", moveDown: "Move down", moved: "Moved to {{number}} of {{total}}" },
   stepStatus: {
     waiting: "waiting",
     running: "in progress",
@@ -56,6 +57,7 @@ export const es: typeof en = {
   discardMessage: "Lo que escribiste no se ha guardado.",
   discard: "Descartar",
   keepEditing: "Seguir editando",
+  reorder: { moveUp: "Subir", moveDown: "Bajar", moved: "Ahora en el puesto {{number}} de {{total}}" },
   stepStatus: {
     waiting: "en espera",
     running: "en curso",
