@@ -9,7 +9,7 @@ export default defineConfig({
       {
         test: {
           name: "logic",
-          include: ["test/{features,protocols,shared,i18n,dev}/**/*.test.ts", contractTests],
+          include: ["test/{features,protocols,shared,i18n,dev,faults}/**/*.test.ts", contractTests],
           setupFiles,
           provide: { peer: "fake" },
           testTimeout: 20_000,
