@@ -20,7 +20,9 @@ export function VenueTabs(): ReactNode {
     <Tab.Navigator
       tabBar={(props) => <VenueTabBar {...props} isRail={isRail} />}
       screenLayout={renderTab}
-      screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: isRail ? "left" : "bottom" }}
+      // No freezeOnBlur: with several frozen tabs, React 19 can retry their suspended renders without end
+      // (software-mansion/react-freeze pull request 42).
+      screenOptions={{ headerShown: false, tabBarPosition: isRail ? "left" : "bottom" }}
     >
       <Tab.Screen name="Control" component={ControlScreen} />
       <Tab.Screen name="Audio" component={AudioScreen} />
