@@ -1,5 +1,4 @@
 import { DeviceEventEmitter, NativeModules } from "react-native";
-import { waitUntil } from "../support/waitUntil";
 
 // The library's own JavaScript runs; only its native module is replaced.
 const nativeModule = { createSocket: jest.fn(), bind: jest.fn(), send: jest.fn(), close: jest.fn() };
@@ -24,9 +23,12 @@ function getSentDatagrams() {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.useFakeTimers();
   // The library logs each bind in development builds.
   jest.spyOn(console, "log").mockImplementation(() => {});
 });
+
+afterEach(() => jest.useRealTimers());
 
 test("rejects and releases the socket when the port is in use", async () => {
   const binding = bindUdp(52381, { onMessage: jest.fn() });
@@ -51,21 +53,44 @@ test("sends a datagram only after the previous one has left", async () => {
   const socket = await bindSocket();
   socket.send(Uint8Array.of(1), CAMERA);
   socket.send(Uint8Array.of(2), CAMERA);
-  await waitUntil(() => expect(getSentDatagrams()).toEqual(["AQ=="]));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getSentDatagrams()).toEqual(["AQ=="]);
 
   completeLastCall(nativeModule.send);
 
-  await waitUntil(() => expect(getSentDatagrams()).toEqual(["AQ==", "Ag=="]));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getSentDatagrams()).toEqual(["AQ==", "Ag=="]);
 });
 
 test("closes only after a queued datagram has left", async () => {
   const socket = await bindSocket();
   socket.send(Uint8Array.of(1), CAMERA);
   socket.close();
-  await waitUntil(() => expect(getSentDatagrams()).toHaveLength(1));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getSentDatagrams()).toHaveLength(1);
   expect(nativeModule.close).not.toHaveBeenCalled();
 
   completeLastCall(nativeModule.send);
 
-  await waitUntil(() => expect(nativeModule.close).toHaveBeenCalledTimes(1));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(nativeModule.close).toHaveBeenCalledTimes(1);
+});
+
+test("after a send that never calls back, as on iOS, a new socket serves the other cameras", async () => {
+  const socket = await bindSocket();
+  const absentCamera = { host: "127.0.0.9", port: 52381 };
+  const results = Promise.allSettled([
+    socket.send(Uint8Array.of(1), absentCamera),
+    socket.send(Uint8Array.of(2), absentCamera),
+    socket.send(Uint8Array.of(3), CAMERA),
+  ]);
+
+  await jest.advanceTimersByTimeAsync(300);
+  completeLastCall(nativeModule.bind, null, { address: "0.0.0.0", port: 52381 });
+  await jest.advanceTimersByTimeAsync(0);
+  completeLastCall(nativeModule.send);
+
+  expect((await results).map(({ status }) => status)).toEqual(["rejected", "rejected", "fulfilled"]);
+  expect(getSentDatagrams()).toEqual(["AQ==", "Aw=="]);
+  expect(nativeModule.createSocket).toHaveBeenCalledTimes(2);
 });
