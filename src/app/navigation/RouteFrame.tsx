@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { CoveredContent } from "../../components/CoveredContent";
 import { DialogPanel } from "../../components/DialogPanel";
 import { RecoveryBoundary } from "../../components/RecoveryBoundary";
 import { ToastBanner } from "../../components/ToastBanner";
@@ -27,9 +28,9 @@ export function RouteFrame({
   return (
     // An iOS form sheet resizes a scroll view that is its direct child, so this view must not be flattened.
     <View collapsable={false} style={styles.fill}>
-      <View aria-hidden={prompt !== null || dialog !== null} style={styles.fill}>
+      <CoveredContent isCovered={prompt !== null || dialog !== null}>
         <RecoveryBoundary>{children}</RecoveryBoundary>
-      </View>
+      </CoveredContent>
       {prompt && <PinPromptOverlay prompt={prompt} isUnderStatusBar={!isFormSheet} />}
       {dialog && <DialogPanel dialog={dialog} />}
       {toast && <ToastBanner toast={toast} />}
