@@ -14,6 +14,8 @@ export interface FakeResponse {
   status: number;
   /** A Buffer is sent as a JPEG, a string as it is, and anything else as JSON. */
   body?: unknown;
+  /** Declares this length whatever the body's, and closes the connection after the body. */
+  contentLength?: number;
 }
 
 export interface FakeHttpServer {
@@ -52,12 +54,13 @@ export async function startHttpServer(
       body: await readText(incoming).catch(() => ""),
     };
     requests.push(request);
-    const { status, body = "" } = faults.responses.get(request.path) ?? handleRequest(request);
+    const { status, body = "", contentLength } = faults.responses.get(request.path) ?? handleRequest(request);
     if (faults.unansweredPaths?.test(request.path)) return;
     const isPicture = Buffer.isBuffer(body);
     outgoing.writeHead(status, {
       ...CORS_HEADERS,
       "Content-Type": isPicture ? "image/jpeg" : "application/json",
+      ...(contentLength !== undefined && { "Content-Length": contentLength, Connection: "close" }),
     });
     outgoing.end(isPicture || typeof body === "string" ? body : JSON.stringify(body));
   });

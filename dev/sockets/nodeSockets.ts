@@ -2,7 +2,6 @@ import { createSocket } from "node:dgram";
 import { once } from "node:events";
 import { request as createHttpRequest, type IncomingMessage } from "node:http";
 import { connect } from "node:net";
-import { text as readText } from "node:stream/consumers";
 import NodeWebSocket from "ws";
 import { openWebSocket } from "../../src/platform/native/webSocket";
 import type {
@@ -15,6 +14,7 @@ import type {
   UdpHandlers,
   UdpSocket,
 } from "../../src/platform/sockets";
+import { MAX_HTTP_BODY_BYTE_COUNT, OversizedResponseError } from "../../src/platform/sockets";
 import { LOOPBACK_HOST } from "../fakes/listen";
 
 function connectTcp(destination: Endpoint, handlers: TcpHandlers): TcpConnection {
@@ -65,12 +65,28 @@ export async function bindNodeUdp(
   };
 }
 
+async function readBodyText(response: IncomingMessage): Promise<string> {
+  const chunks: Buffer[] = [];
+  let byteCount = 0;
+  const enforceLimit = (count: number): void => {
+    if (count > MAX_HTTP_BODY_BYTE_COUNT) response.destroy(new OversizedResponseError());
+  };
+  response.on("data", (chunk: Buffer) => {
+    chunks.push(chunk);
+    byteCount += chunk.length;
+    enforceLimit(byteCount);
+  });
+  enforceLimit(Number(response.headers["content-length"]));
+  await once(response, "end");
+  return Buffer.concat(chunks).toString();
+}
+
 // Jest's React Native environment replaces the global fetch with a stub.
 async function sendHttpRequest({ url, body, ...options }: HttpRequest): Promise<HttpResponse> {
   const request = createHttpRequest(url, { ...options, agent: false }).end(body);
   const [response] = (await once(request, "response")) as [IncomingMessage];
   request.on("error", (error) => response.destroy(error));
-  return { status: response.statusCode ?? 0, text: await readText(response) };
+  return { status: response.statusCode ?? 0, text: await readBodyText(response) };
 }
 
 /** The platform's sockets on Node, for the relay and tests. Wrap them in `guardSockets`. */

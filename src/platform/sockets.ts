@@ -54,6 +54,15 @@ export interface HttpResponse {
   text: string;
 }
 
+/** OpenLP inlines every picture of an item in one response, so the limit is high. */
+export const MAX_HTTP_BODY_BYTE_COUNT = 32 * 1024 * 1024;
+
+export class OversizedResponseError extends Error {
+  constructor() {
+    super(`The response body exceeds ${MAX_HTTP_BODY_BYTE_COUNT} bytes`);
+  }
+}
+
 /** A connect that has not completed within this time fails. iOS accepts whole seconds only. */
 export const TCP_CONNECT_TIMEOUT_MS = 3000;
 
@@ -63,6 +72,6 @@ export interface Sockets {
   connectTcp(destination: Endpoint, handlers: TcpHandlers): TcpConnection;
   /** Port 0 binds an ephemeral port. Rejects when `localPort` is in use. */
   bindUdp(localPort: number, handlers: UdpHandlers): Promise<UdpSocket>;
-  /** Resolves for every HTTP status; rejects on a network failure or an abort. */
+  /** Resolves for every HTTP status; rejects on a network failure, on an abort, or with `OversizedResponseError`. */
   sendHttpRequest(request: HttpRequest): Promise<HttpResponse>;
 }

@@ -7,6 +7,8 @@ import { createFirmware, type Firmware, type FirmwareOptions } from "./firmware"
 export interface FakeCameraOptions extends FirmwareOptions, ListenOptions {
   /** Returns the port for UDP replies, which a Sony fixes at 52381. Defaults to the request's source port. */
   getReplyPort?(): number;
+  /** Returns the bytes to send instead of `reply`. */
+  alterReply?(reply: Uint8Array): Uint8Array;
 }
 
 interface CameraServer {
@@ -20,7 +22,11 @@ async function serveUdp(firmware: Firmware, options: FakeCameraOptions): Promise
   const socket = createSocket("udp4");
   socket.on("message", (packet, sender) =>
     firmware.receive(packet, (reply) =>
-      socket.send(reply, options.getReplyPort?.() ?? sender.port, sender.address),
+      socket.send(
+        options.alterReply?.(reply) ?? reply,
+        options.getReplyPort?.() ?? sender.port,
+        sender.address,
+      ),
     ),
   );
   socket.bind(options.port ?? 0, options.host ?? LOOPBACK_HOST);
@@ -38,7 +44,9 @@ async function serveTcp(firmware: Firmware, options: FakeCameraOptions): Promise
     connection.on("data", (chunk) => {
       buffered = Buffer.concat([buffered, chunk]);
       for (let end = buffered.indexOf(0xff); end >= 0; end = buffered.indexOf(0xff)) {
-        firmware.receive(buffered.subarray(0, end + 1), (reply) => connection.write(reply));
+        firmware.receive(buffered.subarray(0, end + 1), (reply) =>
+          connection.write(options.alterReply?.(reply) ?? reply),
+        );
         buffered = buffered.subarray(end + 1);
       }
     });

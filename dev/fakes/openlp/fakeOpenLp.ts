@@ -30,6 +30,8 @@ export interface FakeOpenLp extends FakeHttpServer {
   /** Requires a login with `password`, or none for null, and invalidates the token. */
   setPassword(password: string | null): void;
   getSocketCount(): number;
+  /** Pushes `frame` as it is. */
+  sendFrame(frame: string | Buffer): void;
   /** Closes only the WebSocket port, as a firewall would. */
   stopWebSocket(): Promise<void>;
 }
@@ -147,6 +149,7 @@ export async function startFakeOpenLp(options: FakeOpenLpOptions): Promise<FakeO
       token = randomUUID();
     },
     getSocketCount: () => webSockets.clients.size,
+    sendFrame: (frame) => webSockets.clients.forEach((socket) => socket.send(frame)),
     stopWebSocket,
     async stop() {
       await Promise.all([http.stop(), stopWebSocket()]);

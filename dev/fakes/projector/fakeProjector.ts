@@ -21,6 +21,8 @@ export interface ProjectorDeviations {
   rejectionDelayMs?: number;
   /** The value to answer instead of executing a command, for example `{ "AVMT ?": "ERR3" }`. Null is silence. */
   responses?: Record<string, string | null>;
+  /** Returns the text to send instead of a line and its terminator. */
+  alterOutput?(output: string): string;
 }
 
 export interface FakeProjectorOptions extends ListenOptions, AuthenticationOptions, ProjectorModelOptions {
@@ -50,7 +52,8 @@ export async function startFakeProjector(options: FakeProjectorOptions = {}): Pr
   function sendLine(socket: Socket, line: string): void {
     if (deviations.isSilent || !socket.writable) return;
     const text = deviations.isLowerCase ? line.toLowerCase() : line;
-    socket.write(deviations.isPadded ? `\0${text}\r\n\0` : `${text}\r`);
+    const output = deviations.isPadded ? `\0${text}\r\n\0` : `${text}\r`;
+    socket.write(deviations.alterOutput?.(output) ?? output);
   }
 
   function answerCommand(socket: Socket, line: string): void {

@@ -1,5 +1,6 @@
-import { requireRecord, requireString } from "../../shared/json";
+import { requireRecord } from "../../shared/json";
 import { SlideError } from "../slides/errors";
+import { requireIdentifier } from "../slides/fields";
 import { parseJsonResponse, requireSuccess, type SlideHttp } from "../slides/http";
 import type { LoginStatus, SlideServer } from "../slides/types";
 
@@ -22,7 +23,7 @@ export function createLogin(http: SlideHttp, { username, password }: SlideServer
       body: { username: username ?? DEFAULT_USERNAME, password: password ?? "" },
     });
     if (response.status === UNAUTHORIZED) return "rejected";
-    token = requireString(requireRecord(parseJsonResponse(response, LOGIN_PATH), "login").token, "token");
+    token = requireIdentifier(requireRecord(parseJsonResponse(response, LOGIN_PATH), "login").token, "token");
     return "accepted";
   }
 

@@ -1,5 +1,5 @@
-import { requireBoolean, requireRecord, requireString, UnexpectedValueError } from "../../shared/json";
-import { parseText, requireIndex, requireList } from "../slides/fields";
+import { requireBoolean, requireRecord, UnexpectedValueError } from "../../shared/json";
+import { parseText, requireIdentifier, requireIndex, requireList } from "../slides/fields";
 import type { ItemKind, LiveItem, ServiceItem, Slide } from "../slides/types";
 
 const MAX_FRAME_LENGTH = 16 * 1024;
@@ -35,7 +35,9 @@ export interface LiveItemResponse {
 export function parseSystemInfo(body: unknown): SystemInfo {
   const system = requireRecord(body, "system");
   const webSocketPort = requireIndex(system.websocket_port, "websocket_port");
-  if (webSocketPort > 65535) throw new UnexpectedValueError("websocket_port", "at most 65535");
+  if (webSocketPort < 1 || webSocketPort > 65535) {
+    throw new UnexpectedValueError("websocket_port", "from 1 to 65535");
+  }
   return { isLoginRequired: requireBoolean(system.login_required, "login_required"), webSocketPort };
 }
 
@@ -47,7 +49,7 @@ export function parsePushState(frame: string | ArrayBuffer): PushState {
   const json = typeof frame === "string" ? frame : new TextDecoder().decode(new Uint8Array(frame));
   const results = requireRecord(requireRecord(JSON.parse(json), "frame").results, "results");
   return {
-    itemId: requireString(results.item, "item"),
+    itemId: requireIdentifier(results.item, "item"),
     slideIndex: requireIndex(results.slide, "slide"),
     serviceRevision: requireIndex(results.service, "service"),
     // `display` means that the desktop is shown, which hides the slides too.
@@ -62,7 +64,7 @@ function parseSlide({ tag, text, img }: Record<string, unknown>): Slide {
 
 function parseItem(item: Record<string, unknown>, pluginName: unknown): ServiceItem {
   return {
-    id: requireString(item.id, "id"),
+    id: requireIdentifier(item.id, "id"),
     title: parseText(item.title),
     kind: KINDS_BY_PLUGIN.get(pluginName) ?? "other",
   };

@@ -1,5 +1,5 @@
-import { isRecord, requireRecord, requireString } from "../../shared/json";
-import { parseText, requireIndex, requireList } from "../slides/fields";
+import { isRecord, requireRecord } from "../../shared/json";
+import { parseText, requireIdentifier, requireIndex, requireList } from "../slides/fields";
 
 /** The live slide. Its index counts the live arrangement. */
 export interface Cue {
@@ -47,7 +47,7 @@ export function parseCue(body: unknown): Cue | null {
   if (!isRecord(cue)) return null;
   const id = requireRecord(cue.presentation_id, "presentation_id");
   return {
-    presentationId: requireString(id.uuid, "uuid"),
+    presentationId: requireIdentifier(id.uuid, "uuid"),
     title: parseText(id.name),
     index: requireIndex(cue.index, "index"),
     cueCount: typeof cue.total_cues === "number" ? cue.total_cues : null,
@@ -60,7 +60,7 @@ export function parsePlaylistItem(body: unknown): PlaylistItem | null {
   if (!isRecord(playlist) || !isRecord(item)) return null;
   const presentationInfo = getOptionalRecord(getOptionalRecord(playlist_item).presentation_info);
   return {
-    playlistId: requireString(playlist.uuid, "uuid"),
+    playlistId: requireIdentifier(playlist.uuid, "uuid"),
     index: requireIndex(item.index, "index"),
     title: parseText(item.name),
     arrangementId: parseText(presentationInfo.arrangement_uuid),
@@ -101,7 +101,7 @@ export function parsePresentation(body: unknown): Presentation | null {
   const { presentation } = requireRecord(body, "presentation");
   if (!isRecord(presentation)) return null;
   return {
-    id: requireString(requireRecord(presentation.id, "id").uuid, "uuid"),
+    id: requireIdentifier(requireRecord(presentation.id, "id").uuid, "uuid"),
     groups: requireList(presentation.groups, "groups").map(parseGroup),
     arrangements: requireList(presentation.arrangements ?? [], "arrangements").map(parseArrangement),
     libraryArrangementId: parseText(presentation.current_arrangement),

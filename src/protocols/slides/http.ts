@@ -1,10 +1,14 @@
-import type { Endpoint, HttpResponse, Sockets } from "../../platform/sockets";
+import {
+  OversizedResponseError,
+  type Endpoint,
+  type HttpResponse,
+  type Sockets,
+} from "../../platform/sockets";
 import { SlideError } from "./errors";
 
 export const REQUEST_TIMEOUT_MS = 3000;
 /** OpenLP inlines every picture of an item in one response. */
 export const SLIDE_LIST_TIMEOUT_MS = 10_000;
-const MAX_RESPONSE_LENGTH = 32 * 1024 * 1024;
 
 export interface RequestOptions {
   /** Sent as JSON with POST. Without it the method is GET. */
@@ -25,9 +29,6 @@ export interface SlideHttp {
 
 export function parseJsonResponse({ status, text }: HttpResponse, path: string): unknown {
   if (status !== 200) throw new SlideError("unrecognized", `${path} returned status ${status}`);
-  if (text.length > MAX_RESPONSE_LENGTH) {
-    throw new SlideError("unrecognized", `${path} exceeds ${MAX_RESPONSE_LENGTH} characters`);
-  }
   try {
     return JSON.parse(text);
   } catch {
@@ -58,7 +59,9 @@ export function createSlideHttp(sockets: Sockets, { host, port }: Endpoint): Sli
         body: body && JSON.stringify(body),
         signal: abortController.signal,
       });
-    } catch {
+    } catch (error) {
+      if (error instanceof OversizedResponseError)
+        throw new SlideError("unrecognized", `${path} is too large`);
       const hasTimedOut = abortController.signal.aborted && !isClosed;
       throw new SlideError(hasTimedOut ? "timeout" : "unreachable", `no response to ${path}`);
     } finally {
