@@ -56,6 +56,13 @@ export async function openDatabase(platform: StoragePlatform): Promise<Database>
     }
   }
 
+  /** A key that the secret store refuses to delete is listed for `deleteObsoleteSecrets`. */
+  async function discardSecret(storeKey: string): Promise<void> {
+    await secrets
+      .delete(storeKey)
+      .catch(() => query("INSERT INTO obsolete_secret_keys VALUES (?)", [storeKey]));
+  }
+
   // The secret store has no transactions. Each value gets a new key, so a rollback finds the old value intact.
   async function transact<Result>(write: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     const createdKeys: string[] = [];
@@ -71,12 +78,13 @@ export async function openDatabase(platform: StoragePlatform): Promise<Database>
 
     try {
       const transaction = { query, getSecret, setSecret, createId: () => crypto.createUuid() };
-      return await runInTransaction(connection, () => write(transaction));
-    } catch (error) {
-      await Promise.allSettled(createdKeys.map((storeKey) => secrets.delete(storeKey)));
-      throw error;
-    } finally {
+      const result = await runInTransaction(connection, () => write(transaction));
+      // Only after a commit: if a rollback fails, the list still holds the keys of values that are in use.
       await deleteObsoleteSecrets();
+      return result;
+    } catch (error) {
+      await Promise.allSettled(createdKeys.map(discardSecret));
+      throw error;
     }
   }
 
