@@ -9,6 +9,7 @@ import {
 import { parseAddress, type AddressFields } from "../../shared/validation/address";
 import { parseName } from "../../shared/validation/name";
 import type { FieldErrors, FieldResult, FormResult } from "../../shared/validation/result";
+import { normalizeDisplayText, normalizeTechnicalText } from "../../shared/validation/text";
 import type { CameraInput } from "./types";
 
 const MAX_LABEL_LENGTH = 16;
@@ -46,7 +47,7 @@ function isIntegerInRange(value: number, minimum: number, maximum: number): bool
 
 /** A blank address is 1. */
 export function parseCameraAddress(text: string): FieldResult<number> {
-  const address = Number(text.trim() || 1);
+  const address = Number(normalizeTechnicalText(text) || 1);
   return isIntegerInRange(address, 1, MAX_ADDRESS) ? { value: address } : { error: "cameras.errors.address" };
 }
 
@@ -76,7 +77,7 @@ export function parseCameraFields(
 
 /** A blank label is null. */
 export function parseShotLabel(text: string): FieldResult<string | null> {
-  const label = text.trim().replace(/\s+/g, " ");
+  const label = normalizeDisplayText(text);
   return [...label].length > MAX_LABEL_LENGTH ? { error: "cameras.errors.label" } : { value: label || null };
 }
 

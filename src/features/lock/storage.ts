@@ -1,4 +1,5 @@
 import type { Database, DatabaseReader, Transaction } from "../../shared/database/database";
+import { removeInvisibleCharacters } from "../../shared/validation/text";
 import { hasSecret } from "../profiles/storage";
 
 export const MAX_FAILURE_COUNT = 5;
@@ -67,7 +68,7 @@ export function verifyCredential(
       if (lockoutEndsAt > Date.now()) return "lockedOut";
       const expected = await transaction.getSecret(profileId, name);
       if (expected === null) return "unreadable";
-      const isMatch = candidate === expected;
+      const isMatch = removeInvisibleCharacters(candidate) === expected;
       await writeFailureCount(transaction, profileId, isMatch ? 0 : failureCount + 1);
       return isMatch ? "accepted" : "rejected";
     })

@@ -2,6 +2,7 @@ import { DEFAULT_OBS_PORT } from "../../protocols/obs/constants";
 import { parseAddress, splitAddress } from "../../shared/validation/address";
 import { parseName } from "../../shared/validation/name";
 import type { FieldError, FieldErrors, FormResult } from "../../shared/validation/result";
+import { normalizeTechnicalText, removeInvisibleCharacters } from "../../shared/validation/text";
 import type { ProfileInput } from "./types";
 
 /** OpenLP's default. ProPresenter has none. */
@@ -27,11 +28,14 @@ export function toProfileFields(profile: Partial<ProfileInput> = {}): ProfileFie
   };
 }
 
+/** A password is never altered, so one with an invisible character or a line break is refused. */
 export function validateCredential(text: string): FieldError | undefined {
-  return text.length > MAX_CREDENTIAL_LENGTH ? "validation.credentialTooLong" : undefined;
+  if (text.length > MAX_CREDENTIAL_LENGTH) return "validation.credentialTooLong";
+  const hasInvisibleCharacter = removeInvisibleCharacters(text) !== text || /[\t\r\n]/.test(text);
+  return hasInvisibleCharacter ? "validation.credentialInvisible" : undefined;
 }
 
-function validateLockPin({ lockPin, lockPinConfirmation }: ProfileFields): FieldErrors<ProfileFields> {
+function validateLockPin(lockPin: string, lockPinConfirmation: string): FieldErrors<ProfileFields> {
   if (lockPin === "") return {};
   if (lockPin.length !== LOCK_PIN_LENGTH || !/^\d+$/.test(lockPin))
     return { lockPin: "validation.pinInvalid" };
@@ -45,10 +49,12 @@ export function parseProfileFields(
   const name = parseName(fields.name, siblingNames);
   const obsAddress = parseAddress(fields, DEFAULT_OBS_PORT);
   const password = splitAddress(fields.host).value?.password || fields.password;
-  const hasSlideServer = fields.slideHost.trim() !== "";
+  const hasSlideServer = normalizeTechnicalText(fields.slideHost) !== "";
   const slideAddress = hasSlideServer
     ? parseAddress({ host: fields.slideHost, port: fields.slidePort }, DEFAULT_SLIDE_PORT)
     : null;
+  const slideUsername = removeInvisibleCharacters(fields.slideUsername).trim();
+  const lockPin = normalizeTechnicalText(fields.lockPin);
 
   const errors: FieldErrors<ProfileFields> = {
     name: name.error,
@@ -56,9 +62,9 @@ export function parseProfileFields(
     password: validateCredential(password),
     slideHost: slideAddress?.errors?.host,
     slidePort: slideAddress?.errors?.port,
-    slideUsername: validateCredential(fields.slideUsername),
+    slideUsername: validateCredential(slideUsername),
     slidePassword: validateCredential(fields.slidePassword),
-    ...validateLockPin(fields),
+    ...validateLockPin(lockPin, normalizeTechnicalText(fields.lockPinConfirmation)),
   };
   if (name.error || obsAddress.errors || Object.values(errors).some(Boolean)) return { errors };
 
@@ -69,9 +75,9 @@ export function parseProfileFields(
       password: password || null,
       slideHost: slideAddress?.value?.host ?? null,
       slidePort: slideAddress?.value?.port ?? null,
-      slideUsername: fields.slideUsername.trim() || null,
+      slideUsername: slideUsername || null,
       slidePassword: fields.slidePassword || null,
-      lockPin: fields.lockPin || null,
+      lockPin: lockPin || null,
     },
   };
 }

@@ -1,23 +1,34 @@
 import type { Cryptography } from "../../platform/types";
 import { DEFAULT_OBS_PORT } from "../../protocols/obs/constants";
 import { splitAddress } from "../../shared/validation/address";
+import { removeInvisibleCharacters } from "../../shared/validation/text";
 import type { ProfileInput } from "../profiles/types";
 import { LinkError, type LinkProblem, type SharedVenue } from "./types";
 import { decodeVenueLink } from "./venueLink";
 
 const VENUE_LINK_PREFIX = /boothless:\/\/venue/i;
-const OBS_LINK = /obswss?:\/\/\S*/i;
-/** Whitespace, soft hyphens and zero-width spaces, which mail programs and messengers insert to wrap a line. */
-const LINE_WRAPPING = /[\s\u00ad\u200b]/g;
+const OBS_LINK = /obswss?:\/\/[^\s<>"“”«»]*/i;
+const PARENTHESIZED_OBS_LINK = /\((obswss?:\/\/\S*)\)/i;
+/** Mail programs and messengers wrap a long link, and a quoted reply starts each line with ">". */
+const LINE_WRAPPING = /[\s>]/g;
 
 export type ParsedLink =
   | { kind: "venue"; venue: SharedVenue }
   | { kind: "obs"; connectInfo: Pick<ProfileInput, "host" | "port" | "password"> }
   | { kind: "invalid"; problem: LinkProblem };
 
+function unwrapLines(text: string): string {
+  return removeInvisibleCharacters(text).replace(LINE_WRAPPING, "");
+}
+
+function findObsLink(text: string): string | undefined {
+  const visibleText = removeInvisibleCharacters(text);
+  return PARENTHESIZED_OBS_LINK.exec(visibleText)?.[1] ?? OBS_LINK.exec(visibleText)?.[0];
+}
+
 /** True when `text` contains the start of a venue link or an OBS link, intact or not. */
 export function containsLink(text: string): boolean {
-  return VENUE_LINK_PREFIX.test(text.replace(LINE_WRAPPING, "")) || OBS_LINK.test(text);
+  return VENUE_LINK_PREFIX.test(unwrapLines(text)) || findObsLink(text) !== undefined;
 }
 
 function parseObsLink(link: string): ParsedLink {
@@ -33,8 +44,8 @@ export async function parseLink(
   hasher: Pick<Cryptography, "computeDigest">,
   text: string,
 ): Promise<ParsedLink> {
-  const unwrappedText = text.replace(LINE_WRAPPING, "");
-  if (!VENUE_LINK_PREFIX.test(unwrappedText)) return parseObsLink(OBS_LINK.exec(text)?.[0] ?? "");
+  const unwrappedText = unwrapLines(text);
+  if (!VENUE_LINK_PREFIX.test(unwrappedText)) return parseObsLink(findObsLink(text) ?? "");
   try {
     return { kind: "venue", venue: await decodeVenueLink(hasher, unwrappedText) };
   } catch (error) {

@@ -1,18 +1,19 @@
 import type { FieldResult } from "./result";
+import { normalizeDisplayText, normalizeTechnicalText } from "./text";
 
 export const MAX_NAME_LENGTH = 40;
 
 function toComparisonKey(name: string): string {
-  return name.normalize("NFC").replace(/\s/g, "").toLowerCase();
+  return normalizeTechnicalText(name).replace(/\s/g, "").toLowerCase();
 }
 
 function isNameTaken(name: string, siblingNames: readonly string[]): boolean {
   return siblingNames.some((siblingName) => toComparisonKey(siblingName) === toComparisonKey(name));
 }
 
-/** A name has 1 to 40 characters and differs from each sibling by more than letter case and spaces. */
+/** A name has 1 to 40 characters and differs from each sibling by more than letter case, width and spaces. */
 export function parseName(text: string, siblingNames: readonly string[]): FieldResult<string> {
-  const name = text.trim().replace(/\s+/g, " ");
+  const name = normalizeDisplayText(text);
   if (name === "") return { error: "validation.nameRequired" };
   if ([...name].length > MAX_NAME_LENGTH) return { error: "validation.nameTooLong" };
   if (isNameTaken(name, siblingNames)) return { error: "validation.nameTaken" };

@@ -20,7 +20,7 @@ it.each([
   ["192.168.1", "validation.ipInvalid"],
   ["stream pc", "validation.hostInvalid"],
   ["user@stream-pc", "validation.hostInvalid"],
-  ["fe80::1", "validation.hostInvalid"],
+  ["fe80::1", "validation.ipv6Unsupported"],
   ["stream-pc:70000", "validation.portInvalid"],
   ["wss://stream-pc", "validation.encryptedLink"],
   ["obsws://stream-pc:4455/%E0%A4", "validation.linkDamaged"],
