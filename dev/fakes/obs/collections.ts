@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import type { FakeInput } from "./inputs";
 import { readField, RequestFailure, type ModuleContext, type RequestHandler } from "./module";
 import type { FakeSceneItem } from "./sceneItems";
@@ -23,7 +24,19 @@ export function createCollectionModule(
   load: (collection: SceneCollection) => void,
 ): CollectionModule {
   const timing = { switchDurationMs: 80 };
+  const switchMutex = new Mutex();
   let [currentName] = Object.keys(collections);
+
+  // The UI thread runs one switch at a time. Requests meanwhile find no scene and no input.
+  async function switchCollection(sceneCollectionName: string, collection: SceneCollection): Promise<void> {
+    if (sceneCollectionName === currentName) return;
+    emit("CurrentSceneCollectionChanging", { sceneCollectionName: currentName });
+    load({ sceneNames: [] });
+    await new Promise<void>((resolve) => schedule(resolve, timing.switchDurationMs));
+    load(collection);
+    currentName = sceneCollectionName;
+    emit("CurrentSceneCollectionChanged", { sceneCollectionName });
+  }
 
   return {
     timing,
@@ -36,12 +49,7 @@ export function createCollectionModule(
         const sceneCollectionName = readField(fields, "sceneCollectionName", "string");
         const collection = collections[sceneCollectionName];
         if (!collection) throw new RequestFailure(600);
-        if (sceneCollectionName === currentName) return;
-        emit("CurrentSceneCollectionChanging", { sceneCollectionName: currentName });
-        load(collection);
-        await new Promise<void>((resolve) => schedule(resolve, timing.switchDurationMs));
-        currentName = sceneCollectionName;
-        emit("CurrentSceneCollectionChanged", { sceneCollectionName });
+        await switchMutex.runExclusive(() => switchCollection(sceneCollectionName, collection));
       },
     },
   };

@@ -4,6 +4,8 @@ import { createInputModule, DEFAULT_INPUTS, type InputModule } from "./inputs";
 import { RequestFailure, type Fields, type ModuleContext, type RequestHandler } from "./module";
 import { createOutputModule, type OutputModule } from "./outputs";
 import { createPictureModule, type PictureModule } from "./pictures";
+import { createObsProtocol, type ObsProtocol } from "./protocol";
+import type { renderJpeg } from "./renderPicture";
 import { createSceneModule, type SceneModule } from "./scenes";
 import { startObsServer, type ObsServer } from "./server";
 
@@ -13,9 +15,11 @@ export interface FakeObsOptions extends ListenOptions, Partial<SceneCollection> 
   /** The name of the collection that `sceneNames`, `inputs` and `sceneItems` describe. */
   collectionName?: string;
   otherCollections?: Record<string, SceneCollection>;
+  /** Replaces the JPEG encoder, which runs in real time on another thread. */
+  renderPicture?: typeof renderJpeg;
 }
 
-export interface FakeObs extends ObsServer {
+export interface FakeObs extends ObsServer, ObsProtocol {
   scenes: SceneModule;
   inputs: InputModule;
   outputs: OutputModule;
@@ -30,7 +34,10 @@ export interface FakeObs extends ObsServer {
 }
 
 /** A stand-in for OBS Studio 29 with obs-websocket 5.1, quirks included. */
-export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeObs> {
+export async function startFakeObs(
+  options: FakeObsOptions = {},
+  startServer = startObsServer,
+): Promise<FakeObs> {
   const { password = "", sceneNames = ["Welcome", "Wide", "Sermon"], collectionName = "Untitled" } = options;
   const initialCollection = {
     sceneNames,
@@ -38,9 +45,10 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
     sceneItems: options.sceneItems,
   };
   const timers = new Set<NodeJS.Timeout>();
-  const server = await startObsServer({ ...options, password }, handleRequest);
+  const protocol = createObsProtocol(password, handleRequest);
+  const server = await startServer(options, protocol.acceptClient);
   const context: ModuleContext = {
-    emit: server.emit,
+    emit: protocol.emit,
     schedule(callback, delayMs) {
       const timer = setTimeout(() => {
         timers.delete(timer);
@@ -57,7 +65,10 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
   const scenes = createSceneModule(context);
   const inputs = createInputModule(context, scenes);
   const outputs = createOutputModule(context);
-  const pictures = createPictureModule((name) => scenes.hasScene(name) || inputs.hasInput(name));
+  const pictures = createPictureModule(
+    (name) => scenes.hasScene(name) || inputs.hasInput(name),
+    options.renderPicture,
+  );
   const collections = createCollectionModule(
     context,
     { [collectionName]: initialCollection, ...options.otherCollections },
@@ -92,6 +103,7 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
 
   return {
     ...server,
+    ...protocol,
     scenes,
     inputs,
     outputs,
@@ -100,13 +112,13 @@ export async function startFakeObs(options: FakeObsOptions = {}): Promise<FakeOb
     stop,
     execute: async (requestType, requestData = {}) => (await handleRequest(requestType, requestData)) ?? {},
     beginCollectionSwitch(collection) {
-      server.emit("CurrentSceneCollectionChanging", { sceneCollectionName: "Previous" });
+      protocol.emit("CurrentSceneCollectionChanging", { sceneCollectionName: "Previous" });
       loadCollection(collection);
-      return () => server.emit("CurrentSceneCollectionChanged", { sceneCollectionName: "Next" });
+      return () => protocol.emit("CurrentSceneCollectionChanged", { sceneCollectionName: "Next" });
     },
     exit() {
       loadCollection({ sceneNames: [] });
-      server.emit("ExitStarted");
+      protocol.emit("ExitStarted");
       server.disconnectClients(1001);
       return stop();
     },

@@ -87,7 +87,9 @@ export function createInputModule(context: ModuleContext, scenes: SceneModule): 
       SetInputName(fields) {
         const input = readInput(fields);
         const oldInputName = input.inputName;
-        input.inputName = readField(fields, "newInputName", "string");
+        const newInputName = readField(fields, "newInputName", "string");
+        if (hasInput(newInputName)) throw new RequestFailure(601);
+        input.inputName = newInputName;
         emit("InputNameChanged", { oldInputName, inputName: input.inputName });
       },
       GetSourceActive(fields) {

@@ -10,7 +10,10 @@ export interface PictureModule {
   setPicture(sourceName: string, getPicture: () => Picture): void;
 }
 
-export function createPictureModule(hasSource: (sourceName: string) => boolean): PictureModule {
+export function createPictureModule(
+  hasSource: (sourceName: string) => boolean,
+  renderPicture = renderJpeg,
+): PictureModule {
   const pictureGetters = new Map<string, () => Picture>();
   return {
     setPicture: (sourceName, getPicture) => void pictureGetters.set(sourceName, getPicture),
@@ -25,7 +28,7 @@ export function createPictureModule(hasSource: (sourceName: string) => boolean):
           colors: ["#3b4a63", "#1d2433"],
         };
         const width = Number(fields.imageWidth ?? DEFAULT_WIDTH);
-        const jpeg = await renderJpeg(
+        const jpeg = await renderPicture(
           picture,
           width,
           Number(fields.imageCompressionQuality ?? DEFAULT_QUALITY),

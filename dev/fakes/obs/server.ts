@@ -1,116 +1,30 @@
-import { createHash, randomBytes } from "node:crypto";
 import { createServer } from "node:http";
-import { WebSocketServer, type WebSocket } from "ws";
+import { WebSocketServer } from "ws";
 import { listen, type ListenOptions } from "../listen";
-import { RequestFailure, type Fields, type RequestHandler } from "./module";
-
-const METERS_SUBSCRIPTION = 1 << 16;
-const DEFAULT_SUBSCRIPTIONS = 2047;
-
-export interface ReceivedRequest {
-  requestType: string;
-  requestData: Fields;
-}
-
-/** Tests change these while the server runs. */
-export interface ObsFaults {
-  /** Accepts sockets and sends nothing, like a sleeping computer or a protocol 4 server. */
-  isSilent: boolean;
-  /** Answers every request with 207, like OBS 30 while it starts. */
-  isNotReady: boolean;
-  /** A request of one of these types, or a batch that contains one, is neither executed nor answered. */
-  ignoredRequestTypes: Set<string>;
-}
+import type { ObsProtocol } from "./protocol";
 
 export interface ObsServer {
   port: number;
-  faults: ObsFaults;
-  /** Every request that a client sent, with batches flattened. */
-  requests: ReceivedRequest[];
-  emit(eventType: string, eventData?: Fields): void;
   getClientCount(): number;
-  hasMeterSubscriber(): boolean;
   /** Sends a close frame with `code`, or cuts the connections when it is omitted. */
   disconnectClients(code?: number): void;
   stop(): Promise<void>;
 }
 
-function computeHash(text: string): string {
-  return createHash("sha256").update(text).digest("base64");
-}
-
-/** The obs-websocket 5 transport: handshake, requests, batches and events. */
+/** The WebSocket transport of the stand-in. */
 export async function startObsServer(
-  options: ListenOptions & { password: string },
-  handleRequest: (requestType: string, requestData: Fields) => ReturnType<RequestHandler>,
+  options: ListenOptions,
+  acceptClient: ObsProtocol["acceptClient"],
 ): Promise<ObsServer> {
   const httpServer = createServer();
   const port = await listen(httpServer, options);
   const server = new WebSocketServer({ server: httpServer });
-  const subscriptions = new Map<WebSocket, number>();
-  const faults: ObsFaults = { isSilent: false, isNotReady: false, ignoredRequestTypes: new Set() };
-  const requests: ReceivedRequest[] = [];
-
-  function send(socket: WebSocket, op: number, d: Fields): void {
-    if (!faults.isSilent) socket.send(JSON.stringify({ op, d }));
-  }
-
-  async function execute({ requestType, requestData }: ReceivedRequest): Promise<Fields> {
-    try {
-      if (faults.isNotReady) throw new RequestFailure(207);
-      const responseData = await handleRequest(requestType, requestData);
-      return { requestType, requestStatus: { result: true, code: 100 }, responseData };
-    } catch (error) {
-      if (!(error instanceof RequestFailure)) throw error;
-      return { requestType, requestStatus: { result: false, code: error.code } };
-    }
-  }
-
-  async function answerRequests(socket: WebSocket, isBatch: boolean, d: Fields): Promise<void> {
-    const batch = ((isBatch ? d.requests : [d]) as Partial<ReceivedRequest>[]).map(
-      ({ requestType = "", requestData = {} }) => ({ requestType, requestData }),
-    );
-    requests.push(...batch);
-    if (faults.isSilent || batch.some(({ requestType }) => faults.ignoredRequestTypes.has(requestType)))
-      return;
-    const results: Fields[] = [];
-    for (const request of batch) results.push(await execute(request));
-    send(socket, isBatch ? 9 : 7, { requestId: d.requestId, ...(isBatch ? { results } : results[0]) });
-  }
 
   server.on("connection", (socket) => {
-    const salt = randomBytes(32).toString("base64");
-    const challenge = randomBytes(32).toString("base64");
-    const expectedAuthentication = computeHash(computeHash(options.password + salt) + challenge);
-
-    function subscribe(d: Fields): void {
-      subscriptions.set(socket, Number(d.eventSubscriptions ?? DEFAULT_SUBSCRIPTIONS));
-      send(socket, 2, { negotiatedRpcVersion: 1 });
-    }
-
-    function handleMessage({ op, d }: { op: number; d: Fields }): void {
-      if (op === 1) {
-        if (options.password && d.authentication !== expectedAuthentication)
-          socket.close(4009, "Authentication failed.");
-        else if (d.rpcVersion !== 1) socket.close(4010);
-        else subscribe(d);
-      } else if (!subscriptions.has(socket)) socket.close(4007);
-      else if (op === 3) subscribe(d);
-      else if (d.requestId === undefined) socket.close(4003);
-      else void answerRequests(socket, op === 8, d);
-    }
-
-    socket.on("message", (data) => {
-      try {
-        handleMessage(JSON.parse(String(data)));
-      } catch {
-        socket.close(4002);
-      }
-    });
-    socket.on("close", () => subscriptions.delete(socket));
+    const { onMessage, onClose } = acceptClient(socket);
+    socket.on("message", (data) => onMessage(String(data)));
+    socket.on("close", onClose);
     socket.on("error", () => socket.terminate());
-    const authentication = options.password ? { salt, challenge } : undefined;
-    send(socket, 0, { obsWebSocketVersion: "5.1.0", rpcVersion: 1, authentication });
   });
 
   function disconnectClients(code?: number): void {
@@ -122,16 +36,7 @@ export async function startObsServer(
 
   return {
     port,
-    faults,
-    requests,
-    emit(eventType, eventData) {
-      const eventIntent = eventType === "InputVolumeMeters" ? METERS_SUBSCRIPTION : DEFAULT_SUBSCRIPTIONS;
-      for (const [socket, mask] of subscriptions) {
-        if (mask & eventIntent) send(socket, 5, { eventType, eventIntent, eventData });
-      }
-    },
     getClientCount: () => server.clients.size,
-    hasMeterSubscriber: () => [...subscriptions.values()].some((mask) => mask & METERS_SUBSCRIPTION),
     disconnectClients,
     stop() {
       disconnectClients();

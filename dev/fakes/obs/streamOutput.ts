@@ -27,6 +27,7 @@ export function createStreamOutput(context: ModuleContext): StreamOutput {
   const clock = createOutputClock();
   const emitState = (state: string): void => emitOutputState(context, "StreamStateChanged", state);
   let phase: "idle" | "live" | "reconnecting" = "idle";
+  let isStopping = false;
   let isServerReachable = true;
   let skippedFrames = 0;
   let fixedTotalFrames: number | null = null;
@@ -50,6 +51,7 @@ export function createStreamOutput(context: ModuleContext): StreamOutput {
   function endRun(): void {
     cancelTransition();
     phase = "idle";
+    isStopping = false;
     clock.setRunning(false);
     emitState("STOPPED");
   }
@@ -67,7 +69,7 @@ export function createStreamOutput(context: ModuleContext): StreamOutput {
     clock,
     setServerReachable(isReachable, maxRetryCount = Infinity) {
       isServerReachable = isReachable;
-      if (!isReachable && phase !== "idle") retryConnection(maxRetryCount);
+      if (!isReachable && phase !== "idle" && !isStopping) retryConnection(maxRetryCount);
     },
     dropFrames: (frameCount) => void (skippedFrames += frameCount),
     fixFrameCounts(skippedCount, totalCount) {
@@ -96,6 +98,7 @@ export function createStreamOutput(context: ModuleContext): StreamOutput {
       },
       StopStream() {
         if (phase === "idle") throw new RequestFailure(OUTPUT_NOT_RUNNING);
+        isStopping = true;
         emitState("STOPPING");
         scheduleTransition(endRun, TRANSITION_DELAY_MS);
       },
