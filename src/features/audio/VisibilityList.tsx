@@ -6,9 +6,10 @@ import { useVenueSession } from "../../app/providers/sessionContext";
 import { RowGroup } from "../../components/RowGroup";
 import { ScrollContent } from "../../components/ScrollContent";
 import { VisibilityRow } from "../../components/VisibilityRow";
+import { selectIsVisible } from "../../shared/visibility/control";
 import { AudioInputBoundary } from "./AudioInputBoundary";
 import { useAudioState } from "./hooks";
-import { selectInputNames, selectIsVisible } from "./state";
+import { selectInputNames } from "./state";
 
 function InputVisibilityRow({ inputName }: { inputName: string }): ReactNode {
   const { audio } = useVenueSession();

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand";
 import type { SessionScope } from "../../app/venueSession";
 import type { Unsubscribe } from "../../platform/types";
 import { MAX_VOLUME_DB, MIN_VOLUME_DB } from "../../protocols/obs/audio";
+import { createKeyedPool } from "../../shared/keyedPool";
 import {
   createOptimisticControl,
   type OptimisticControl,
@@ -29,7 +30,7 @@ export function createAudioController(scope: SessionScope): AudioController {
   const { obs } = scope;
   const store = createStore<AudioState>(() => INITIAL_AUDIO_STATE);
   const { refreshControls, refreshFilters } = startInputSync(obs, store);
-  const controls = new Map<string, OptimisticControl<boolean | number>>();
+  const runOnControl = createKeyedPool<OptimisticControl<boolean | number>>();
 
   // OBS applies concurrent writes in any order, so each control keeps one in flight.
   function setControl<Value extends boolean | number>(
@@ -37,15 +38,13 @@ export function createAudioController(scope: SessionScope): AudioController {
     value: Value,
     device: Omit<OptimisticControlOptions<Value>, "showPending">,
   ): Promise<void> {
-    const control =
-      controls.get(controlId) ??
+    const createControl = (): OptimisticControl<Value> =>
       createOptimisticControl<Value>({
         ...device,
         showPending: (pendingValue) =>
           store.setState((state) => applyPending(state, controlId, pendingValue)),
       });
-    controls.set(controlId, control);
-    return control.set(value);
+    return runOnControl(controlId, createControl, (control) => control.set(value));
   }
 
   return {

@@ -1,14 +1,13 @@
 import type { AudioInput, InputFilter } from "../../protocols/obs/audio";
+import { selectIsVisible, type VisibilityState } from "../../shared/visibility/control";
 
-export interface AudioState {
+export interface AudioState extends VisibilityState {
   /** What OBS has confirmed, in alphabetical order like OBS's own mixer. Null until the first read. */
   inputs: ReadonlyMap<string, AudioInput> | null;
-  /** False from a drop until the next read. */
+  /** False from a drop or a failed read until the next read. */
   isCurrent: boolean;
   /** Values that the user has chosen and OBS has not confirmed yet, by `getControlId`. */
   pending: ReadonlyMap<string, boolean | number>;
-  /** Null until it has been read from the database. It can name inputs that OBS does not have now. */
-  hiddenNames: ReadonlySet<string> | null;
 }
 
 export const INITIAL_AUDIO_STATE: AudioState = {
@@ -69,14 +68,6 @@ export function applyPending(
   return { ...state, pending };
 }
 
-export function applyVisibility(state: AudioState, inputName: string, isVisible: boolean): AudioState {
-  if (!state.hiddenNames) return state;
-  const hiddenNames = new Set(state.hiddenNames);
-  if (isVisible) hiddenNames.delete(inputName);
-  else hiddenNames.add(inputName);
-  return { ...state, hiddenNames };
-}
-
 function selectPending<Value extends boolean | number>(
   state: AudioState,
   controlId: string,
@@ -92,10 +83,6 @@ export function selectIsLoaded({ inputs, hiddenNames, isCurrent }: AudioState): 
 /** Every audio input, hidden or not. Returns a new array: in a component, wrap it in `useShallow`. */
 export function selectInputNames(state: AudioState): string[] {
   return [...(state.inputs?.keys() ?? [])];
-}
-
-export function selectIsVisible(state: AudioState, inputName: string): boolean {
-  return !state.hiddenNames?.has(inputName);
 }
 
 /** The inputs of the mixer, as OBS has confirmed them. Returns a new array. */

@@ -8,7 +8,7 @@ import type { DeviceStatusStore } from "../../shared/deviceStatus";
 import { createReconnectingClient, type ReconnectingClient } from "./reconnectingClient";
 import { selectIsReady } from "./state";
 
-const LOAD_RETRY_DELAY_MS = 1000;
+export const LOAD_RETRY_DELAY_MS = 1000;
 
 /** What a feature uses to talk to OBS. It outlives sockets; requests are never queued across them. */
 export interface ObsConnection

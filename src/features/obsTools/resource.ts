@@ -4,6 +4,7 @@ import { ObsUnavailableError } from "../../protocols/obs/errors";
 import type { EventType } from "../../protocols/obs/types";
 import { delay, startPolling } from "../../shared/async";
 import { createDemand } from "../../shared/demand";
+import { createKeyedPool } from "../../shared/keyedPool";
 import { createLatestValueQueue, type LatestValueQueue } from "../../shared/latestValueQueue";
 import { createRefresher } from "../../shared/refresher";
 import type { ObsConnection } from "../connection/obsConnection";
@@ -53,7 +54,7 @@ export function createResource<Snapshot>(
 ): WritableResource<Snapshot> {
   const store = createStore<ResourceState<Snapshot>>(() => ({ snapshot: null, status: "stale" }));
   const pendingChanges = new Map<string, Change<Snapshot>>();
-  const queues = new Map<string, LatestValueQueue<Change<Snapshot>>>();
+  const runOnQueue = createKeyedPool<LatestValueQueue<Change<Snapshot>>>();
   let confirmed: Snapshot | null = null;
   let isActive = false;
 
@@ -68,8 +69,10 @@ export function createResource<Snapshot>(
   const readLatest = createRefresher(
     () => (isActive ? read() : Promise.reject(new ObsUnavailableError("not connected"))),
     (snapshot) => {
+      // A reply that arrives during a scene collection switch holds partial lists.
+      if (!isActive) return;
       confirmed = snapshot;
-      store.setState({ snapshot: predictSnapshot(), status: isActive ? "current" : "stale" });
+      store.setState({ snapshot: predictSnapshot(), status: "current" });
     },
   );
 
@@ -124,12 +127,14 @@ export function createResource<Snapshot>(
     watch: createDemand(() => obs.runWhileReady(activate)),
     async submitChange(change) {
       const { controlId } = change;
-      const queue = queues.get(controlId) ?? createLatestValueQueue(sendAndVerify);
-      queues.set(controlId, queue);
       pendingChanges.set(controlId, change);
       store.setState({ snapshot: predictSnapshot() });
       try {
-        await queue.push(change);
+        await runOnQueue(
+          controlId,
+          () => createLatestValueQueue(sendAndVerify),
+          (queue) => queue.push(change),
+        );
       } finally {
         if (pendingChanges.get(controlId) === change) pendingChanges.delete(controlId);
         store.setState({ snapshot: predictSnapshot() });

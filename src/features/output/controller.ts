@@ -96,6 +96,8 @@ export function createOutputController({ obs, services, onDispose }: SessionScop
   OUTPUT_KINDS.forEach(watchOutput);
   obs.runWhileReady(() => {
     isPolling = true;
+    // An event that arrived in the background can have begun a transition whose end was missed.
+    store.setState(applyInterruption);
     const stopPolling = startAdaptivePolling(
       () => refresh().catch(() => store.setState({ isCurrent: false })),
       getPollIntervalMs,

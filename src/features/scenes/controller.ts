@@ -3,8 +3,8 @@ import type { Unsubscribe } from "../../platform/types";
 import { delay, ignoreFailure, startPolling } from "../../shared/async";
 import { createDemand } from "../../shared/demand";
 import { createOptimisticControl, type OptimisticControl } from "../../shared/optimisticControl";
-import { createRefresher } from "../../shared/refresher";
 import type { ObsConnection } from "../connection/obsConnection";
+import { startStateSync } from "../connection/stateSync";
 import {
   applyPending,
   applySnapshot,
@@ -55,9 +55,11 @@ export function createSceneController(obs: ObsConnection): SceneController {
     return parseSceneSnapshot(sceneList.data, studioMode.data.studioModeEnabled);
   }
 
-  const refresh = createRefresher(readSnapshot, (snapshot) =>
-    store.setState((state) => applySnapshot(state, snapshot)),
-  );
+  const { refresh } = startStateSync(obs, {
+    read: readSnapshot,
+    apply: (snapshot) => store.setState((state) => applySnapshot(state, snapshot)),
+    markStale: () => store.setState({ isCurrent: false }),
+  });
 
   function createControl<Value extends string | boolean>(
     field: keyof PendingSceneValues,
@@ -95,8 +97,6 @@ export function createSceneController(obs: ObsConnection): SceneController {
     await transitionTrigger.set(previewScene);
   }
 
-  obs.loadWhenReady(refresh);
-  obs.runWhileReady(() => () => store.setState({ isCurrent: false }));
   for (const eventType of SCENE_EVENTS) obs.onEvent(eventType, () => ignoreFailure(refresh()));
 
   return {

@@ -18,7 +18,7 @@ export interface PendingSceneValues {
 export interface SceneState {
   /** Null until both the scene list and the studio mode flag are known. */
   confirmed: SceneSnapshot | null;
-  /** False from a drop until the next read: OBS may have entered or left studio mode meanwhile. */
+  /** False from a drop or a failed read until the next read: OBS may have entered or left studio mode meanwhile. */
   isCurrent: boolean;
   pending: PendingSceneValues;
 }

@@ -76,7 +76,8 @@ export function openObsClient(
   const socket = platform.sockets.openWebSocket(`ws://${target.host}:${target.port}`, {
     onOpen: () => enterStage("handshake"),
     onMessage(data) {
-      heartbeat.recordMessage();
+      // Meter events continue during a switch, and must not extend its timeout.
+      if (phase !== "switching") heartbeat.recordMessage();
       try {
         handleMessage(parseMessage(data));
       } catch {
