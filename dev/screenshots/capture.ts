@@ -9,35 +9,48 @@ import { startDemoVenue } from "../demo/startDemoVenue";
 import { exportPreview, PROJECT_DIRECTORY } from "../expoCli";
 import { runCommand } from "../runCommand";
 import { writeContactSheet } from "./contactSheet";
+import { emulateFontScale } from "./fontScale";
+import { getScreenshotPath, OUTPUT_DIRECTORY } from "./paths";
+import { writeReadmePictures } from "./readmePictures";
 import { createScenarioContext, type Scenario } from "./scenario";
 import { VARIANTS, type Variant } from "./variants";
 
 const SCENARIO_DIRECTORY = path.join(__dirname, "scenarios");
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, "dist/screenshots");
+const ACTION_TIMEOUT_MS = 20_000;
 
-/** Returns the paths of the screenshots that the scenario took. */
+/**
+ * Returns the paths of the screenshots that the scenario took. A failure is logged, adds a screenshot of the
+ * page at that moment and sets the exit code, so that the remaining scenarios still run.
+ */
 async function runScenario(
   browser: Browser,
   scenario: Scenario,
   variant: Variant,
   prefix: string,
 ): Promise<string[]> {
-  const { viewport, colorScheme, language, insets } = variant;
+  const { viewport, colorScheme, language, insets, fontScale } = variant;
   const venue = await startDemoVenue(DEMO_HOST);
   // The preview's database allows one page per browser context.
   const context = await browser.newContext({ viewport, colorScheme, locale: language, deviceScaleFactor: 2 });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const page = await context.newPage();
   const screenshotPaths: string[] = [];
+
+  async function saveScreenshot(stateName: string): Promise<void> {
+    const screenshotPath = getScreenshotPath(variant.name, `${prefix}-${stateName}`);
+    await page.screenshot({ path: screenshotPath });
+    screenshotPaths.push(screenshotPath);
+  }
+
   try {
-    const page = await context.newPage();
     page.on("pageerror", (error) => console.error(error));
     await (await context.newCDPSession(page)).send("Emulation.setSafeAreaInsetsOverride", { insets });
-    await scenario(
-      createScenarioContext(page, venue, language, async (stateName) => {
-        const screenshotPath = path.join(OUTPUT_DIRECTORY, variant.name, `${prefix}-${stateName}.png`);
-        await page.screenshot({ path: screenshotPath });
-        screenshotPaths.push(screenshotPath);
-      }),
-    );
+    if (fontScale) await emulateFontScale(page, fontScale);
+    await scenario(createScenarioContext(page, venue, language, saveScreenshot));
+  } catch (error) {
+    console.error(`FAILED: ${prefix}.${scenario.name} in ${variant.name}:`, error);
+    process.exitCode = 1;
+    await saveScreenshot(`${scenario.name}-failure`);
   } finally {
     await context.close();
     await venue.stop();
@@ -51,6 +64,7 @@ runCommand(async () => {
       only: { type: "string", multiple: true },
       variant: { type: "string", multiple: true },
       "skip-build": { type: "boolean" },
+      "update-readme": { type: "boolean" },
     },
   });
   const variants = VARIANTS.filter(({ name }) => values.variant?.includes(name) ?? true);
@@ -72,11 +86,12 @@ runCommand(async () => {
           screenshotPaths.push(...(await runScenario(browser, scenario, variant, featureName)));
         }
         const sheetPath = path.join(OUTPUT_DIRECTORY, "sheets", `${featureName}-${variant.name}.png`);
-        await writeContactSheet(screenshotPaths, sheetPath);
+        await writeContactSheet(screenshotPaths, variant.viewport, sheetPath);
         console.log(`${screenshotPaths.length} screenshots: ${path.relative(PROJECT_DIRECTORY, sheetPath)}`);
       }
     }
   } finally {
     await stop();
   }
+  if (values["update-readme"] && !process.exitCode) await writeReadmePictures();
 });

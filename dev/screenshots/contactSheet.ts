@@ -1,24 +1,29 @@
 import sharp from "sharp";
+import type { Variant } from "./variants";
 
 const MARGIN = 16;
-const MAX_ROW_WIDTH = 2200;
+const SHEET_ASPECT_RATIO = 4 / 3;
 
-/** Lays screenshots out in rows at half size, which is one pixel per point. */
-export async function writeContactSheet(screenshotPaths: string[], outputPath: string): Promise<void> {
-  const layers: sharp.OverlayOptions[] = [];
-  let left = MARGIN;
-  let top = MARGIN;
-  let sheetWidth = 0;
-  let sheetHeight = 0;
-  for (const screenshotPath of screenshotPaths) {
-    const metadata = await sharp(screenshotPath).metadata();
-    const width = metadata.width / 2;
-    if (left + width > MAX_ROW_WIDTH) [left, top] = [MARGIN, sheetHeight];
-    layers.push({ input: await sharp(screenshotPath).resize(width).toBuffer(), left, top });
-    left += width + MARGIN;
-    sheetWidth = Math.max(sheetWidth, left);
-    sheetHeight = Math.max(sheetHeight, top + metadata.height / 2 + MARGIN);
-  }
-  const create = { width: sheetWidth, height: sheetHeight, channels: 3, background: "#8d867c" } as const;
+/** Lays screenshots out in a grid at half size, which is one pixel per point. */
+export async function writeContactSheet(
+  screenshotPaths: string[],
+  { width, height }: Variant["viewport"],
+  outputPath: string,
+): Promise<void> {
+  const columnCount = Math.ceil(Math.sqrt((screenshotPaths.length * SHEET_ASPECT_RATIO * height) / width));
+  const rowCount = Math.ceil(screenshotPaths.length / columnCount);
+  const layers = await Promise.all(
+    screenshotPaths.map(async (screenshotPath, index) => ({
+      input: await sharp(screenshotPath).resize(width).toBuffer(),
+      left: MARGIN + (index % columnCount) * (width + MARGIN),
+      top: MARGIN + Math.floor(index / columnCount) * (height + MARGIN),
+    })),
+  );
+  const create = {
+    width: MARGIN + columnCount * (width + MARGIN),
+    height: MARGIN + rowCount * (height + MARGIN),
+    channels: 3,
+    background: "#8d867c",
+  } as const;
   await sharp({ create }).composite(layers).toFile(outputPath);
 }

@@ -5,14 +5,18 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CORNER, GAP, MOTION_DURATION_MS, usePalette } from "../app/theme";
 import { useIsWideLayout } from "./useIsWideLayout";
 
+const PANEL_PADDING = 20;
+
 interface BottomPanelProps {
   /** Called for a tap outside, Android's back button and VoiceOver's escape gesture. */
   onDismiss(): void;
+  /** Stays in view below `children` when they scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A modal panel over its screen: at the bottom on a phone, centred on a wide screen. */
-export function BottomPanel({ onDismiss, children }: BottomPanelProps): ReactNode {
+export function BottomPanel({ onDismiss, footer, children }: BottomPanelProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
@@ -45,13 +49,17 @@ export function BottomPanel({ onDismiss, children }: BottomPanelProps): ReactNod
         onPress={onDismiss}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.panel, isWide && styles.centredPanel, { backgroundColor: palette.card }]}>
-        <ScrollView
-          bounces={false}
-          contentContainerStyle={[styles.content, !isWide && { paddingBottom: insets.bottom + GAP.lg }]}
-        >
+      <View
+        style={[
+          styles.panel,
+          isWide ? styles.centredPanel : { paddingBottom: insets.bottom },
+          { backgroundColor: palette.card, borderColor: palette.divider },
+        ]}
+      >
+        <ScrollView bounces={false} contentContainerStyle={[styles.content, !footer && styles.end]}>
           {children}
         </ScrollView>
+        {footer && <View style={[styles.footer, styles.end]}>{footer}</View>}
       </View>
     </Animated.View>
   );
@@ -61,6 +69,8 @@ const styles = StyleSheet.create({
   scrim: { position: "absolute", inset: 0, justifyContent: "flex-end" },
   centredScrim: { justifyContent: "center", alignItems: "center", padding: GAP.lg },
   panel: { flexShrink: 1, borderTopLeftRadius: CORNER.xl, borderTopRightRadius: CORNER.xl },
-  centredPanel: { width: "100%", maxWidth: 460, borderRadius: CORNER.xl },
-  content: { padding: 20, gap: GAP.lg },
+  centredPanel: { width: "100%", maxWidth: 460, borderRadius: CORNER.xl, borderWidth: 1, overflow: "hidden" },
+  content: { padding: PANEL_PADDING, paddingBottom: GAP.xs, gap: GAP.lg },
+  footer: { paddingHorizontal: PANEL_PADDING, paddingTop: GAP.md },
+  end: { paddingBottom: GAP.lg },
 });

@@ -14,6 +14,7 @@ interface CalloutProps {
 
 export function Callout({ tone, title, message, icon }: CalloutProps): ReactNode {
   const { color, fill } = TONES[tone];
+  const isNeutral = tone === "neutral";
   return (
     <View
       role="alert"
@@ -23,10 +24,14 @@ export function Callout({ tone, title, message, icon }: CalloutProps): ReactNode
     >
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.texts}>
-        <AppText color={color} isBold>
+        <AppText color={isNeutral ? "text" : color} isBold>
           {title}
         </AppText>
-        {message !== undefined && <AppText variant="detail">{message}</AppText>}
+        {message !== undefined && (
+          <AppText variant="detail" color={isNeutral ? "textMuted" : "text"}>
+            {message}
+          </AppText>
+        )}
       </View>
     </View>
   );

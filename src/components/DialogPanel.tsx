@@ -13,46 +13,43 @@ import { RowGroup } from "./RowGroup";
 export function DialogPanel({ dialog }: { dialog: OpenDialog }): ReactNode {
   const { t } = useTranslation();
   const cancel = (): void => dialog.close(null);
-  const cancelButton = (
-    <Button title={dialog.cancelLabel ?? t("common.cancel")} variant="secondary" onPress={cancel} />
+  const isMenu = dialog.kind === "menu";
+  const buttons = (
+    <ButtonRow>
+      <Button title={dialog.cancelLabel ?? t("common.cancel")} variant="secondary" onPress={cancel} />
+      {!isMenu &&
+        dialog.choices.map(({ id, label, isDestructive }) => (
+          <Button
+            key={id}
+            title={label}
+            variant={isDestructive ? "danger" : "primary"}
+            onPress={() => dialog.close(id)}
+          />
+        ))}
+    </ButtonRow>
   );
 
   return (
-    <BottomPanel onDismiss={cancel}>
+    <BottomPanel onDismiss={cancel} footer={buttons}>
       <View style={styles.texts}>
         <AppText variant="heading" role="heading" aria-live="assertive">
           {dialog.title}
         </AppText>
         {dialog.message !== undefined && <AppText color="textMuted">{dialog.message}</AppText>}
       </View>
-      {dialog.kind === "menu" ? (
-        <>
-          <RowGroup>
-            {dialog.choices.map(({ id, label, icon, isDestructive }) => (
-              <ListRow
-                key={id}
-                title={label}
-                icon={icon}
-                isDestructive={isDestructive}
-                trailing={null}
-                onPress={() => dialog.close(id)}
-              />
-            ))}
-          </RowGroup>
-          {cancelButton}
-        </>
-      ) : (
-        <ButtonRow>
-          {cancelButton}
-          {dialog.choices.map(({ id, label, isDestructive }) => (
-            <Button
+      {isMenu && (
+        <RowGroup>
+          {dialog.choices.map(({ id, label, icon, isDestructive }) => (
+            <ListRow
               key={id}
               title={label}
-              variant={isDestructive ? "danger" : "primary"}
+              icon={icon}
+              isDestructive={isDestructive}
+              trailing={null}
               onPress={() => dialog.close(id)}
             />
           ))}
-        </ButtonRow>
+        </RowGroup>
       )}
     </BottomPanel>
   );

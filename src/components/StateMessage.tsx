@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GAP, usePalette } from "../app/theme";
 import { AppText } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
 import type { IconName } from "./Icon";
 import { IconWell } from "./IconWell";
 import { useIsLowLayout } from "./useIsLowLayout";
+
+/** Below this window height the icon and the gaps shrink, so that the action stays in view. */
+const FULL_SIZE_MIN_HEIGHT = 640;
 
 interface StateMessageProps {
   icon: IconName;
@@ -19,9 +22,10 @@ interface StateMessageProps {
 /** The one template for every empty, unreachable and denied state. */
 export function StateMessage({ icon, title, message, action, children }: StateMessageProps): ReactNode {
   const isLow = useIsLowLayout();
+  const isCompact = useWindowDimensions().height < FULL_SIZE_MIN_HEIGHT;
   return (
-    <ScrollView contentContainerStyle={[styles.container, isLow && styles.lowContainer]}>
-      {!isLow && <IconWell name={icon} size={84} />}
+    <ScrollView contentContainerStyle={[styles.container, isCompact && styles.compactContainer]}>
+      {!isLow && <IconWell name={icon} size={isCompact ? 56 : 84} />}
       <AppText variant="display" role="heading" style={styles.text}>
         {title}
       </AppText>
@@ -49,7 +53,7 @@ export function LoadingMessage({ message }: { message: string }): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: GAP.md, padding: GAP.xl },
-  lowContainer: { gap: GAP.sm, padding: GAP.md },
+  compactContainer: { gap: GAP.sm, paddingHorizontal: GAP.lg, paddingVertical: GAP.md },
   text: { textAlign: "center", maxWidth: 420 },
   actions: { width: "100%", maxWidth: 340, gap: GAP.md, marginTop: GAP.md },
 });

@@ -8,10 +8,11 @@ import { AudioMixer } from "../features/audio/AudioMixer";
 import { CueBar } from "../features/cues/CueBar";
 import { CuePanelHost } from "../features/cues/CuePanel";
 import { useHasCues } from "../features/cues/hooks";
-import { useHasScenes } from "../features/scenes/hooks";
+import { useHasScenes, useSceneState } from "../features/scenes/hooks";
 import { MonitorPair } from "../features/scenes/MonitorPair";
 import { SceneGrid } from "../features/scenes/SceneGrid";
 import { SceneMonitor } from "../features/scenes/SceneMonitor";
+import { selectIsStudioMode } from "../features/scenes/state";
 import { StudioModeToggle } from "../features/scenes/StudioModeToggle";
 import { TransitionBar } from "../features/scenes/TransitionBar";
 import { useSlideAddress } from "../features/slides/hooks";
@@ -20,13 +21,23 @@ import { VenueTabLayout } from "./VenueTabLayout";
 
 /** Below this window height, a full-width monitor and the cues together would leave no room for scenes. */
 const FULL_MONITOR_MIN_HEIGHT = 700;
+/** Below this, the cues and Transition leave room for scenes only. The program bar still shows the picture. */
+const COMPACT_MONITOR_MIN_HEIGHT = 620;
 
 function PhoneLayout(): ReactNode {
   const { height } = useWindowDimensions();
+  const isStudioMode = useSceneState(selectIsStudioMode);
   const isMonitorCompact = useHasCues() && height < FULL_MONITOR_MIN_HEIGHT;
+  const isMonitorHidden = isMonitorCompact && isStudioMode && height < COMPACT_MONITOR_MIN_HEIGHT;
   return (
     <>
-      <SceneGrid header={<SceneMonitor role="program" style={isMonitorCompact && styles.compactMonitor} />} />
+      <SceneGrid
+        header={
+          !isMonitorHidden && (
+            <SceneMonitor role="program" style={isMonitorCompact && styles.compactMonitor} />
+          )
+        }
+      />
       <CueBar />
       <TransitionBar />
     </>
@@ -123,6 +134,6 @@ const styles = StyleSheet.create({
   monitorColumn: { width: "44%", justifyContent: "space-between", marginRight: -GAP.lg },
   compactMonitor: { width: "52%", alignSelf: "center" },
   monitors: { paddingHorizontal: GAP.lg, paddingTop: GAP.md },
-  sideColumn: { width: 350, gap: GAP.md, paddingTop: GAP.md, paddingRight: GAP.lg, paddingBottom: GAP.sm },
+  sideColumn: { width: 368, gap: GAP.md, paddingTop: GAP.md, paddingRight: GAP.lg, paddingBottom: GAP.sm },
   sidePanel: { flex: 1, gap: GAP.sm },
 });

@@ -1,16 +1,10 @@
+import { startLiveService } from "../liveService";
 import type { Scenario, ScenarioContext } from "../scenario";
 
-const MINUTE_MS = 60_000;
-
-/** Opens the Output tab 42 minutes into a streamed and recorded service. */
-async function openLiveService({ t, page, venue, openVenue }: ScenarioContext): Promise<void> {
-  const { stream, record } = venue.obs.outputs;
-  await venue.obs.execute("StartStream");
-  await venue.obs.execute("StartRecord");
-  await page.waitForTimeout(500);
-  stream.clock.setDurationMs(42 * MINUTE_MS);
-  record.clock.setDurationMs(44 * MINUTE_MS);
-  stream.dropFrames(2283);
+async function openLiveService(context: ScenarioContext): Promise<void> {
+  const { t, page, venue, openVenue } = context;
+  await startLiveService(context);
+  venue.obs.outputs.stream.dropFrames(2283);
   await openVenue(t("tabs.Output"));
   await page.getByText("Mb/s").first().waitFor();
 }

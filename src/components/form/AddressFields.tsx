@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useFormContext, useFormState } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { splitAddress } from "../../shared/validation/address";
+import { COMPACT_FONT_SCALE } from "../AppText";
 import { FieldErrorText } from "./FieldErrorText";
 import { TextField, type TextFieldProps } from "./TextField";
 
@@ -19,6 +20,7 @@ interface AddressFieldsProps {
 export function AddressFields({ host, port, passwordName, nextName }: AddressFieldsProps): ReactNode {
   const { getValues, setValue } = useFormContext<Record<string, string>>();
   const { errors, isSubmitted } = useFormState<Record<string, string>>({ name: [host.name, port.name] });
+  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
 
   function distributeAddress(): void {
     const parts = splitAddress(getValues(host.name)).value;
@@ -31,8 +33,8 @@ export function AddressFields({ host, port, passwordName, nextName }: AddressFie
 
   return (
     <View style={styles.fields}>
-      <View style={styles.row}>
-        <View style={styles.host}>
+      <View style={isStacked ? styles.stack : styles.row}>
+        <View style={!isStacked && styles.host}>
           <TextField
             {...host}
             keyboardType="url"
@@ -41,7 +43,7 @@ export function AddressFields({ host, port, passwordName, nextName }: AddressFie
             onBlur={distributeAddress}
           />
         </View>
-        <View style={styles.port}>
+        <View style={!isStacked && styles.port}>
           <TextField {...port} keyboardType="number-pad" nextName={nextName} isErrorHidden />
         </View>
       </View>
@@ -53,7 +55,8 @@ export function AddressFields({ host, port, passwordName, nextName }: AddressFie
 
 const styles = StyleSheet.create({
   fields: { gap: 6 },
-  row: { flexDirection: "row", gap: 10 },
+  row: { flexDirection: "row", alignItems: "flex-end", gap: 10 },
+  stack: { gap: 10 },
   host: { flex: 7 },
   port: { flex: 3 },
 });

@@ -42,7 +42,7 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <AppText variant="detail" color="textMuted" isBold numberOfLines={1} aria-hidden>
+      <AppText variant="detail" color="textMuted" isBold aria-hidden>
         {label}
       </AppText>
       <View

@@ -54,9 +54,9 @@ export function MonitorWithSelector({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: GAP.sm },
   stack: { gap: GAP.sm },
-  monitor: { width: "70%" },
+  monitor: { width: "70%", flexShrink: 1 },
   centered: { alignSelf: "center" },
-  column: { flex: 1 },
+  column: { flex: 1, minWidth: 88 },
   strip: { borderRadius: CORNER.md },
   grow: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useVenueSession } from "../../app/providers/sessionContext";
 import { GAP, PROGRAM_BAR_HEIGHT, TONES, usePalette, type Tone } from "../../app/theme";
 import { AppText, COMPACT_FONT_SCALE } from "../../components/AppText";
@@ -10,6 +10,9 @@ import { Button } from "../../components/Button";
 import { Icon, type IconName } from "../../components/Icon";
 import { useConnectionState, useHasNetwork } from "./hooks";
 import type { ConnectionState } from "./state";
+
+/** Below this window width, the Retry button leaves no room for the icon and a full-size title. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 interface BarContent {
   tone: Tone;
@@ -41,6 +44,7 @@ export function ConnectionBar(): ReactNode {
   const state = useConnectionState((current) => current);
   const { tone, icon, title, detail } = describeConnection(t, state, useHasNetwork());
   const { color, fill } = TONES[tone];
+  const isCompact = useWindowDimensions().width < MIN_WIDTH_WITH_ICON && state.failure !== null;
   const textProps = {
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
@@ -50,12 +54,12 @@ export function ConnectionBar(): ReactNode {
   return (
     <BottomBarFrame backgroundColor={usePalette()[fill]}>
       <View style={styles.bar}>
-        <Icon name={icon} size={22} color={color} />
+        {!isCompact && <Icon name={icon} size={22} color={color} />}
         <View role="alert" aria-live="polite" accessible style={styles.texts}>
-          <AppText {...textProps} color={color} isBold>
+          <AppText {...textProps} variant={isCompact ? "detail" : "body"} color={color} isBold>
             {title}
           </AppText>
-          <AppText {...textProps} variant="caption">
+          <AppText {...textProps} variant="caption" numberOfLines={isCompact ? 2 : 1}>
             {detail}
           </AppText>
         </View>

@@ -10,6 +10,7 @@ import { ButtonRow } from "../../components/ButtonRow";
 import { Callout } from "../../components/Callout";
 import { HeaderTextButton } from "../../components/HeaderBar";
 import { ProgressStep, type StepStatus } from "../../components/ProgressStep";
+import { useIsLowLayout } from "../../components/useIsLowLayout";
 import { GAP } from "../../app/theme";
 import type { ConnectStage } from "../../protocols/obs/client";
 import { formatAddress } from "../../shared/validation/address";
@@ -42,6 +43,8 @@ export function ConnectionOverlay({
   const profile = useOpenProfile();
   const state = useConnectionState((current) => current);
   const { failure } = state;
+  // A phone in landscape has room for the steps or for the failure and its actions, not for both.
+  const areStepsVisible = !useIsLowLayout() || !failure;
 
   return (
     <BottomPanel onDismiss={onCancel}>
@@ -56,15 +59,17 @@ export function ConnectionOverlay({
         </View>
         <HeaderTextButton title={t("common.cancel")} onPress={onCancel} />
       </View>
-      <View style={styles.steps}>
-        {STAGES.map((stage) => (
-          <ProgressStep
-            key={stage}
-            title={t(`connection.stage.${stage}`)}
-            status={getStepStatus(state, stage)}
-          />
-        ))}
-      </View>
+      {areStepsVisible && (
+        <View style={styles.steps}>
+          {STAGES.map((stage) => (
+            <ProgressStep
+              key={stage}
+              title={t(`connection.stage.${stage}`)}
+              status={getStepStatus(state, stage)}
+            />
+          ))}
+        </View>
+      )}
       {failure && (
         <>
           <Callout

@@ -25,5 +25,6 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     paddingHorizontal: GAP.lg,
     paddingTop: GAP.md,
+    paddingBottom: GAP.xs,
   },
 });

@@ -6,7 +6,7 @@ import { CueStatusLine } from "./CueStatusLine";
 import { useCues, useCueTargets } from "./hooks";
 import { countMissingTargets } from "./targets";
 
-/** One row of cue buttons at a constant height; it scrolls sideways. A venue without cues shows nothing. */
+/** One row of cue buttons, which scrolls sideways. A venue without cues shows nothing. */
 export function CueBar(): ReactNode {
   const palette = usePalette();
   const { data: cues } = useCues();

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useVenueSession } from "../../app/providers/sessionContext";
-import { CORNER, usePalette } from "../../app/theme";
+import { CORNER, MIN_TARGET_SIZE, usePalette } from "../../app/theme";
 import { AppText, COMPACT_FONT_SCALE } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { PressTarget } from "../../components/PressTarget";
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: 80,
     maxWidth: 260,
-    height: 48,
+    height: MIN_TARGET_SIZE,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -36,7 +36,6 @@ function PanelHeader({ cue, detail }: { cue: CueRun["cue"]; detail: string }): R
 
 function RunProgress(): ReactNode {
   const { t } = useTranslation();
-  const { cancelRun } = useVenueSession().cues;
   const run = useCueState((state) => state.run);
   const targets = useCueTargets();
   if (!run) return null;
@@ -59,14 +58,16 @@ function RunProgress(): ReactNode {
           />
         ))}
       </View>
-      <Button
-        variant="danger"
-        icon="stop"
-        title={t("cues.cancel")}
-        disabled={run.status !== "running"}
-        onPress={cancelRun}
-      />
     </>
+  );
+}
+
+function CancelRunButton(): ReactNode {
+  const { t } = useTranslation();
+  const { cancelRun } = useVenueSession().cues;
+  const isRunning = useCueState((state) => state.run?.status === "running");
+  return (
+    <Button variant="danger" icon="stop" title={t("cues.cancel")} disabled={!isRunning} onPress={cancelRun} />
   );
 }
 
@@ -106,7 +107,7 @@ export function CuePanelHost({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {panel && (
-        <BottomPanel onDismiss={closePanel}>
+        <BottomPanel onDismiss={closePanel} footer={panel.type === "run" && <CancelRunButton />}>
           {panel.type === "run" ? <RunProgress /> : <CueSteps cueId={panel.cueId} />}
         </BottomPanel>
       )}

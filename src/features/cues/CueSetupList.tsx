@@ -21,7 +21,11 @@ export function CueSetupList({ cues }: { cues: Cue[] }): ReactNode {
   const { reportFailure } = useServices();
   const { reorderCues } = useVenueSession().cues;
   const targets = useCueTargets();
-  const addAction = { title: t("cues.add"), onPress: () => navigation.navigate("CueEditor", {}) };
+  const addAction = {
+    title: t("cues.add"),
+    icon: "add",
+    onPress: () => navigation.navigate("CueEditor", {}),
+  } as const;
 
   function describeCue({ name, icon, steps }: Cue): ReorderableRowContent {
     const missingCount = countMissingTargets(steps, targets);
@@ -54,7 +58,7 @@ export function CueSetupList({ cues }: { cues: Cue[] }): ReactNode {
           <AppText variant="detail" color="textMuted" style={styles.hint}>
             {t("cues.listHint")}
           </AppText>
-          <Button icon="add" {...addAction} />
+          <Button {...addAction} />
         </View>
       }
     />

@@ -86,7 +86,10 @@ function RunSummary({ run, targets }: { run: CueRun; targets: CueTargets }): Rea
   );
 }
 
-/** The heading of the cue buttons. At the same height it shows the latest run, or a cue that needs attention. */
+/**
+ * The heading of the cue buttons, the latest run, or a cue that needs attention. The bar is pinned to the
+ * bottom, so the taller summaries move neither the buttons nor the scenes.
+ */
 export function CueStatusLine({ cues, targets }: { cues: Cue[]; targets: CueTargets }): ReactNode {
   const { t } = useTranslation();
   const run = useCueState((state) => state.run);
@@ -113,9 +116,9 @@ export function CueStatusLine({ cues, targets }: { cues: Cue[]; targets: CueTarg
 }
 
 const styles = StyleSheet.create({
-  line: { height: MIN_TARGET_SIZE, flexDirection: "row", paddingLeft: GAP.lg, paddingRight: GAP.xs },
-  heading: { justifyContent: "flex-end", paddingBottom: GAP.sm },
-  summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: GAP.sm },
+  line: { flexDirection: "row", paddingLeft: GAP.lg, paddingRight: GAP.xs },
+  heading: { paddingTop: 6, paddingBottom: GAP.xs },
+  summary: { flex: 1, height: MIN_TARGET_SIZE, flexDirection: "row", alignItems: "center", gap: GAP.sm },
   texts: { flexShrink: 1 },
   cancelSlot: { minWidth: 84, alignItems: "flex-end" },
 });

@@ -18,7 +18,7 @@ const ADD_BUTTON_SIZE = 58;
 export function ProfileList({ profiles }: { profiles: Profile[] }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, right } = useSafeAreaInsets();
   const navigation = useNavigation();
   const openVenue = useOpenVenue();
   const showMenu = useProfileMenu();
@@ -30,7 +30,7 @@ export function ProfileList({ profiles }: { profiles: Profile[] }): ReactNode {
         icon="radio-outline"
         title={t("profiles.emptyTitle")}
         message={t("profiles.emptyMessage")}
-        action={{ title: t("profiles.addFirst"), onPress: addProfile }}
+        action={{ title: t("profiles.addFirst"), icon: "add", onPress: addProfile }}
       >
         <Button
           variant="secondary"
@@ -72,6 +72,7 @@ export function ProfileList({ profiles }: { profiles: Profile[] }): ReactNode {
           styles.add,
           {
             bottom: bottom + GAP.xl,
+            right: right + GAP.xl,
             backgroundColor: palette.accent,
             boxShadow: `0 4px 12px ${palette.shadow}`,
           },
@@ -93,7 +94,6 @@ const styles = StyleSheet.create({
   hint: { textAlign: "center", marginTop: GAP.sm, paddingHorizontal: GAP.lg },
   add: {
     position: "absolute",
-    right: GAP.xl,
     width: ADD_BUTTON_SIZE,
     height: ADD_BUTTON_SIZE,
     borderRadius: CORNER.round,

@@ -11,7 +11,11 @@ export function NoProjectorsMessage(): ReactNode {
       icon="tv-outline"
       title={t("projectors.emptyTitle")}
       message={t("projectors.emptyMessage")}
-      action={{ title: t("projectors.addFirst"), onPress: () => navigation.navigate("ProjectorEditor", {}) }}
+      action={{
+        title: t("projectors.addFirst"),
+        icon: "add",
+        onPress: () => navigation.navigate("ProjectorEditor", {}),
+      }}
     />
   );
 }

@@ -108,12 +108,12 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 56,
     flexDirection: "row",
-    gap: 6,
+    gap: GAP.sm,
     paddingVertical: 14,
     paddingHorizontal: GAP.md,
     borderRadius: CORNER.lg,
   },
-  tag: { width: 56, alignItems: "flex-start", paddingTop: 2 },
+  tag: { minWidth: 58, maxWidth: 80, alignItems: "flex-start", paddingTop: 2 },
   body: { flex: 1, gap: GAP.xs },
   // At 15 pt a typical line of a hymn fits a phone without wrapping.
   text: { fontSize: 15 },

@@ -27,7 +27,7 @@ export const en = {
   preset: {
     heading: "Presets",
     title: "Preset {{slot}}",
-    hint: "Long press to store or rename",
+    hint: "Touch and hold to store or rename",
     menuTitle: "Store or rename a preset",
     store: "Store",
     explanation: "Store keeps the current shot in the camera, where other controllers can recall it too.",
@@ -38,7 +38,7 @@ export const en = {
   position: {
     heading: "My positions",
     title: "Position {{slot}}",
-    hint: "Long press to save or rename",
+    hint: "Touch and hold to save or rename",
     menuTitle: "Save or rename a position",
     store: "Save",
     explanation:
@@ -99,7 +99,7 @@ export const en = {
 };
 
 export const es: typeof en = {
-  add: "Añadir una cámara",
+  add: "Añadir cámara",
   emptyTitle: "Aún no hay cámaras",
   emptyMessage: "Mueve, acerca y recupera planos en cualquier cámara PTZ compatible con VISCA sobre IP.",
   selector: "Cámara",

@@ -48,7 +48,7 @@ export const en = {
   },
   camera: {
     ready: "Ready · The camera is answering",
-    unreachable: "No answer from {{host}}. Check the camera's power and network cable.",
+    unreachable: "No answer from {{host}}. Check the camera’s power and network cable.",
   },
   slides: {
     title: "Slide computer",

@@ -21,7 +21,7 @@ export const en = {
   help: {
     wrongPassword: "In OBS, open Tools › WebSocket Server Settings › Show Connect Info.",
     unreachable:
-      "Check that OBS is open with its WebSocket server on, and that the computer's firewall allows it. On this device, turn off mobile data and allow Boothless to use the local network.",
+      "Check that OBS is open with its WebSocket server on, and that the computer’s firewall allows it. On this device, turn off mobile data and allow Boothless to use the local network.",
     unsupportedVersion:
       "Boothless needs OBS 28 or later. The older WebSocket 4 plugin, usually on port 4444, does not work: use the port under Tools › WebSocket Server Settings.",
     kicked: "Someone at the computer ended this connection. Check with them before you retry.",
@@ -40,7 +40,7 @@ export const en = {
   permissionHeader: "Permission",
   permissionTitle: "Allow access to the local network",
   permissionMessage:
-    "Boothless reaches OBS, cameras and projectors over the venue's Wi-Fi and never uses the internet. In Settings, open Permissions and allow Nearby devices.",
+    "Boothless reaches OBS, cameras and projectors over the venue’s Wi-Fi and never uses the internet. In Settings, open Permissions and allow Nearby devices.",
 };
 
 export const es: typeof en = {

@@ -101,7 +101,7 @@ export const es: typeof en = {
     visibility: "Ocultar escenas",
     collections: "Colección de escenas",
   },
-  changeIgnored: "OBS no lo ha hecho. Mira si hay un aviso en el equipo.",
+  changeIgnored: "OBS no lo hizo. Mira si hay un aviso en el equipo.",
   switchingMessage: "Puede tardar hasta un minuto.",
   disconnectedTitle: "OBS no está conectado",
   disconnectedMessage: "Estos controles volverán cuando vuelva la conexión.",
@@ -186,7 +186,7 @@ export const es: typeof en = {
     footnote: "Una colección es un juego completo de escenas y fuentes. Se crean en OBS.",
     confirmTitle: "¿Cambiar a {{name}}?",
     confirmMessage:
-      "OBS sustituye todas las escenas y fuentes. Sus controles se detienen mientras tanto, hasta un minuto.",
+      "OBS reemplaza todas las escenas y fuentes. Sus controles se detienen mientras tanto, hasta un minuto.",
     confirm: "Cambiar",
     switched: "Se cambió a {{name}}",
     liveTitle: "No mientras estás en vivo",

@@ -178,7 +178,7 @@ export const es: typeof en = {
     lowDisk: "El disco está casi lleno",
   },
   pause: "Pausar",
-  resume: "Seguir",
+  resume: "Reanudar",
   stop: "Detener",
   pauseIgnored: "OBS no pausó. No puede hacerlo si graba con la misma calidad que la emisión.",
   resumeIgnored: "OBS no reanudó. La grabación sigue en pausa.",

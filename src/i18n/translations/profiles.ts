@@ -48,7 +48,7 @@ export const es: typeof en = {
   duplicate: "Duplicar",
   deleteTitle: "¿Eliminar {{name}}?",
   deleteMessage:
-    "Sus cámaras, proyectores y contraseñas se borran de este dispositivo. En OBS no cambia nada.",
+    "Sus cámaras, proyectores y contraseñas se eliminan de este dispositivo. En OBS no cambia nada.",
   newTitle: "Nueva sede",
   editTitle: "Editar sede",
   namePlaceholder: "Auditorio principal",

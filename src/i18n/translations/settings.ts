@@ -60,10 +60,10 @@ export const es: typeof en = {
   appName: "Boothless",
   appDescription: "Sin cuentas ni nube. Solo se comunica con los equipos de tu sede.",
   version: "Versión",
-  deleteAll: "Borrar todos los datos",
-  deleteAllTitle: "¿Borrar todos los datos?",
+  deleteAll: "Eliminar todos los datos",
+  deleteAllTitle: "¿Eliminar todos los datos?",
   deleteAllMessage:
-    "Todas las sedes, contraseñas y ajustes se borran de este dispositivo. No se puede deshacer. En OBS no cambia nada.",
-  deleteAllConfirm: "Borrar todo",
-  deleteAllFailed: "No se pudieron borrar los datos. No se ha cambiado nada.",
+    "Todas las sedes, contraseñas y ajustes se eliminan de este dispositivo. No se puede deshacer. En OBS no cambia nada.",
+  deleteAllConfirm: "Eliminar todo",
+  deleteAllFailed: "No se pudieron eliminar los datos. No se ha cambiado nada.",
 };

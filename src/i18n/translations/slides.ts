@@ -14,7 +14,7 @@ export const en = {
   untitled: "Untitled",
   noSlides: "No slide is showing for this item",
   excerptTitle: "Full list not available",
-  excerptMessage: "ProPresenter did not report this song's order. Previous, Blank and Next still work.",
+  excerptMessage: "ProPresenter did not report this song’s order. Previous, Blank and Next still work.",
   service: "Service",
   serviceHint: "Tap an item to send it live.",
   liveNow: "Live now",
@@ -26,16 +26,16 @@ export const en = {
   setUp: "Set up slides",
   connecting: "Connecting to the slide computer…",
   noNetworkTitle: "Slides need Wi-Fi",
-  noNetworkMessage: "They return as soon as this device is back on the venue's network.",
+  noNetworkMessage: "They return as soon as this device is back on the venue’s network.",
   nothingLiveTitle: "Nothing is live",
   nothingLiveMessage: "Connected to {{program}}. Slides appear here when an item goes live.",
   chooseItem: "Choose an item",
   enterLogin: "Enter login",
-  tapToLogIn: "Tap to enter OpenLP's user name and password.",
+  tapToLogIn: "Tap to enter OpenLP’s user name and password.",
   tapToRetry: "Still trying. Tap to retry now.",
   problem: {
     unreachable: {
-      title: "Can't reach the slides",
+      title: "Can’t reach the slides",
       message: "No answer from {{address}}. Check that OpenLP or ProPresenter is open with its remote on.",
     },
     unrecognized: {
@@ -52,7 +52,7 @@ export const en = {
     },
     loginRejected: {
       title: "OpenLP login wrong",
-      message: "Compare the user name and password with OpenLP's Remote Interface settings.",
+      message: "Compare the user name and password with OpenLP’s Remote Interface settings.",
     },
   },
   toast: {
@@ -60,7 +60,7 @@ export const en = {
     unreachable: "Could not reach the slide computer.",
     timeout: "The slide computer did not answer. Check the screen before you tap again.",
     unrecognized: "The slide computer gave an unexpected answer.",
-    updatesBlocked: "OpenLP's live updates are blocked.",
+    updatesBlocked: "OpenLP’s live updates are blocked.",
     loginMissing: "OpenLP needs a user name and password.",
     loginRejected: "OpenLP refused the user name or password.",
     refused: "The slide program refused that.",

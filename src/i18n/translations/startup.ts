@@ -17,6 +17,6 @@ export const es: typeof en = {
   databaseNewerMessage:
     "Tus sedes se guardaron con una versión más reciente. Siguen intactas y se abrirán cuando actualices.",
   renderFailedTitle: "Esta pantalla tuvo un problema",
-  renderFailedMessage: "La transmisión, la grabación y tu conexión no se ven afectadas.",
+  renderFailedMessage: "La emisión, la grabación y tu conexión no se ven afectadas.",
   reload: "Recargar pantalla",
 };
