@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { usePalette, type ColorName } from "../app/theme";
 
+export const MAX_FONT_SCALE = 2;
 /** The scale limit for text inside bars and tiles, whose size cannot follow the system's text size. */
 export const COMPACT_FONT_SCALE = 1.3;
 
 export interface AppTextProps extends TextProps {
-  variant?: keyof typeof variants;
+  variant?: keyof typeof TEXT_VARIANTS;
   color?: ColorName;
   isBold?: boolean;
   /** Gives digits equal widths, for a number that changes. */
@@ -24,10 +25,10 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        variants[variant],
+        TEXT_VARIANTS[variant],
         { color: palette[color] },
         isBold && styles.bold,
         isTabular && styles.tabular,
@@ -37,7 +38,7 @@ export function AppText({
   );
 }
 
-const variants = StyleSheet.create({
+export const TEXT_VARIANTS = StyleSheet.create({
   micro: { fontSize: 10, lineHeight: 13 },
   caption: { fontSize: 12, lineHeight: 16 },
   detail: { fontSize: 14, lineHeight: 19 },

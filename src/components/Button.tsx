@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { CORNER, GAP, MIN_TARGET_SIZE, usePalette, type ColorName } from "../app/theme";
-import { AppText } from "./AppText";
+import { AppText, COMPACT_FONT_SCALE, MAX_FONT_SCALE } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { PressTarget, type PressTargetProps } from "./PressTarget";
 
@@ -21,6 +21,8 @@ export interface ButtonProps extends Omit<PressTargetProps, "label" | "children"
   trailingIcon?: IconName;
   /** For a screen's main action. */
   isLarge?: boolean;
+  /** For a button in a bar, whose size cannot follow the system's text size. */
+  isTextSizeLimited?: boolean;
 }
 
 export function Button({
@@ -30,6 +32,7 @@ export function Button({
   icon,
   trailingIcon,
   isLarge,
+  isTextSizeLimited = isLarge,
   style,
   ...props
 }: ButtonProps): ReactNode {
@@ -42,7 +45,13 @@ export function Button({
       style={[styles.button, isLarge && styles.large, { backgroundColor }, style]}
     >
       {icon && <Icon name={icon} color={color} />}
-      <AppText variant={isLarge ? "title" : "body"} color={color} isBold style={styles.title}>
+      <AppText
+        variant={isLarge ? "title" : "body"}
+        color={color}
+        isBold
+        maxFontSizeMultiplier={isTextSizeLimited ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} color={color} />}

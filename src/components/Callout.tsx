@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CORNER, GAP, TONES, usePalette, type Tone } from "../app/theme";
 import { AppText } from "./AppText";
+import { FirstLineSlot } from "./FirstLineSlot";
 import { Icon, type IconName } from "./Icon";
 
 interface CalloutProps {
@@ -22,7 +23,11 @@ export function Callout({ tone, title, message, icon }: CalloutProps): ReactNode
       accessible
       style={[styles.callout, { backgroundColor: usePalette()[fill] }]}
     >
-      {icon && <Icon name={icon} color={color} />}
+      {icon && (
+        <FirstLineSlot>
+          <Icon name={icon} color={color} />
+        </FirstLineSlot>
+      )}
       <View style={styles.texts}>
         <AppText color={isNeutral ? "text" : color} isBold>
           {title}

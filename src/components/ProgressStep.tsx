@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { GAP, usePalette } from "../app/theme";
 import { AppText } from "./AppText";
+import { FirstLineSlot } from "./FirstLineSlot";
 import { Icon, type IconProps } from "./Icon";
 
 export type StepStatus = "waiting" | "running" | "done" | "warning" | "failed";
@@ -26,13 +27,15 @@ export function ProgressStep({ title, detail, status }: ProgressStepProps): Reac
   const label = [title, t(`common.stepStatus.${status}`), detail].filter(Boolean).join(", ");
   return (
     <View accessible aria-label={label} style={styles.step}>
-      <View style={styles.indicator}>
-        {status === "running" ? (
-          <ActivityIndicator color={palette.accent} />
-        ) : (
-          <Icon {...ICONS[status]} size={24} />
-        )}
-      </View>
+      <FirstLineSlot>
+        <View style={styles.indicator}>
+          {status === "running" ? (
+            <ActivityIndicator color={palette.accent} />
+          ) : (
+            <Icon {...ICONS[status]} size={24} />
+          )}
+        </View>
+      </FirstLineSlot>
       <View style={styles.texts}>
         <AppText color={status === "waiting" ? "textMuted" : "text"}>{title}</AppText>
         {detail !== undefined && (
@@ -46,7 +49,7 @@ export function ProgressStep({ title, detail, status }: ProgressStepProps): Reac
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: "row", gap: GAP.md },
+  step: { flexDirection: "row", gap: GAP.md, paddingVertical: 2 },
   indicator: { width: 26, height: 26, alignItems: "center", justifyContent: "center" },
-  texts: { flex: 1, paddingTop: 2 },
+  texts: { flex: 1 },
 });

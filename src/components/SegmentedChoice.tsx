@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { CORNER, GAP, MIN_TARGET_SIZE, usePalette } from "../app/theme";
-import { AppText } from "./AppText";
+import { AppText, COMPACT_FONT_SCALE } from "./AppText";
 import { PressTarget } from "./PressTarget";
 
 interface SegmentedChoiceProps<Value> {
@@ -48,6 +48,7 @@ export function SegmentedChoice<Value extends string | number>({
               isBold
               color={isSelected ? "onAccent" : "textMuted"}
               numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.title}
             >
               {option.title}

@@ -9,6 +9,7 @@ import { useIsLowLayout } from "./useIsLowLayout";
 
 /** Below this window height the icon and the gaps shrink, so that the action stays in view. */
 const FULL_SIZE_MIN_HEIGHT = 640;
+const HOME_BAR_CLEARANCE = 40;
 
 interface StateMessageProps {
   icon: IconName;
@@ -52,8 +53,15 @@ export function LoadingMessage({ message }: { message: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: GAP.md, padding: GAP.xl },
-  compactContainer: { gap: GAP.sm, paddingHorizontal: GAP.lg, paddingVertical: GAP.md },
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: GAP.md,
+    padding: GAP.xl,
+    paddingBottom: HOME_BAR_CLEARANCE,
+  },
+  compactContainer: { gap: GAP.sm, paddingHorizontal: GAP.lg, paddingTop: GAP.md, paddingBottom: GAP.md },
   text: { textAlign: "center", maxWidth: 420 },
   actions: { width: "100%", maxWidth: 340, gap: GAP.md, marginTop: GAP.md },
 });

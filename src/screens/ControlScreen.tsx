@@ -77,7 +77,7 @@ function SideColumn(): ReactNode {
       )}
       {hasSlides && (
         <View style={styles.sidePanel}>
-          <SlidesPanel />
+          <SlidesPanel isEmbedded />
         </View>
       )}
     </View>

@@ -74,6 +74,7 @@ export const captureCollections: Scenario = async (context) => {
   await capture("collection-switching");
   await page.getByText(t("obsTools.collections.switched", { name: "Wedding" })).waitFor();
   await venue.obs.execute("StartRecord");
+  await page.getByText(t("obsTools.collections.switched", { name: "Wedding" })).waitFor({ state: "hidden" });
   await capture("collection-live");
 };
 

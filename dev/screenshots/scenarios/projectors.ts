@@ -2,6 +2,7 @@ import { DEMO_PROJECTORS } from "../../demo/seedDemoProjectors";
 import type { Scenario } from "../scenario";
 
 const { frontLeft, rearWall } = DEMO_PROJECTORS;
+const LONG_NAME = "Overflow room and family lounge, by door";
 
 export const captureControls: Scenario = async ({ t, page, openVenue, press, capture }) => {
   await openVenue(t("tabs.Projectors"));
@@ -27,15 +28,16 @@ export const captureFailures: Scenario = async ({ t, venue, openVenue, find, cap
   await capture("unreachable");
 };
 
-export const captureSetup: Scenario = async ({ t, openVenue, press, fill, capture }) => {
+export const captureSetup: Scenario = async ({ t, page, openVenue, press, fill, capture }) => {
   await openVenue(t("tabs.Projectors"));
   await press(t("projectors.manage"));
   await capture("list");
   await press(frontLeft.name);
   await capture("editor");
-  await fill(t("common.name"), "Overflow room and family lounge, by door");
+  await fill(t("common.name"), LONG_NAME);
   await press(t("common.save"));
   await press(t("common.done"));
+  await page.getByText(LONG_NAME).first().scrollIntoViewIfNeeded();
   await capture("long-name");
   await press(t("projectors.add"));
   await fill(t("projectors.host"), "192.168.1.400");

@@ -5,6 +5,7 @@ import type { Scenario } from "../scenario";
 export const captureTabs: Scenario = async (context) => {
   const { t, page, venue, openVenue, press, capture } = context;
   await startLiveService(context);
+  await venue.obs.execute("SetInputMute", { inputName: "Band Mix", inputMuted: false });
   venue.slides.openLp.update({ slideIndex: 1 });
   await openVenue();
   await press(t("scenes.studioMode"), "switch");

@@ -39,7 +39,7 @@ export function AddressFields({ host, port, passwordName, nextName }: AddressFie
             {...host}
             keyboardType="url"
             nextName={port.name}
-            isErrorHidden
+            isErrorHidden={!isStacked}
             onBlur={distributeAddress}
           />
         </View>
@@ -47,7 +47,7 @@ export function AddressFields({ host, port, passwordName, nextName }: AddressFie
           <TextField {...port} keyboardType="number-pad" nextName={nextName} isErrorHidden />
         </View>
       </View>
-      <FieldErrorText message={errors[host.name]?.message} />
+      {!isStacked && <FieldErrorText message={errors[host.name]?.message} />}
       <FieldErrorText message={errors[port.name]?.message} />
     </View>
   );

@@ -3,7 +3,7 @@ import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { CORNER, usePalette } from "../../app/theme";
-import { AppText } from "../AppText";
+import { AppText, MAX_FONT_SCALE } from "../AppText";
 import { IconButton } from "../IconButton";
 import { FieldErrorText } from "./FieldErrorText";
 
@@ -73,7 +73,7 @@ export function TextField({
           returnKeyType={nextName ? "next" : "done"}
           submitBehavior={nextName ? "submit" : "blurAndSubmit"}
           onSubmitEditing={() => nextName && setFocus(nextName)}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={palette.textMuted}
           selectionColor={palette.accent}
           style={[styles.input, { color: palette.text }]}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useServices } from "../../app/providers/servicesContext";
 import { useVenueSession } from "../../app/providers/sessionContext";
 import { Button } from "../../components/Button";
@@ -7,6 +8,7 @@ import { EditorLoader, EditorSheet } from "../../components/form/EditorSheet";
 import { FormSection } from "../../components/form/FormSection";
 import { TextField } from "../../components/form/TextField";
 import { useEditorForm } from "../../components/form/useEditorForm";
+import { useIsLowLayout } from "../../components/useIsLowLayout";
 import { CameraMonitor } from "./CameraMonitor";
 import { parseShotLabel } from "./form";
 import { useCamera } from "./hooks";
@@ -23,6 +25,7 @@ function ShotForm({ camera, cameraId, kind, slot }: ShotEditorProps & { camera: 
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const { cameras } = useVenueSession();
+  const isLow = useIsLowLayout();
   const shot = findShot(camera, kind, slot);
   // The form's own submit renames; storing validates the same field.
   const editor = useEditorForm<{ label: string }, { label: string | null }>({
@@ -60,7 +63,7 @@ function ShotForm({ camera, cameraId, kind, slot }: ShotEditorProps & { camera: 
         autoCapitalize="sentences"
       />
       <FormSection title={camera.name} hint={t(`cameras.${kind}.explanation`)}>
-        <CameraMonitor camera={camera} />
+        <CameraMonitor camera={camera} style={isLow && styles.lowMonitor} />
       </FormSection>
       {(kind === "preset" || shot) && (
         <Button
@@ -87,3 +90,7 @@ export function ShotEditor(props: ShotEditorProps): ReactNode {
     </EditorLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  lowMonitor: { width: 240 },
+});

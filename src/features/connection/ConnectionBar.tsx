@@ -63,7 +63,9 @@ export function ConnectionBar(): ReactNode {
             {detail}
           </AppText>
         </View>
-        {state.failure && <Button title={t("common.retry")} onPress={obs.retry} style={styles.retry} />}
+        {state.failure && (
+          <Button title={t("common.retry")} isTextSizeLimited onPress={obs.retry} style={styles.retry} />
+        )}
       </View>
     </BottomBarFrame>
   );

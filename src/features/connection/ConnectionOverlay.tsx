@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useServices } from "../../app/providers/servicesContext";
 import { useVenueSession } from "../../app/providers/sessionContext";
 import { AppText } from "../../components/AppText";
@@ -10,8 +10,8 @@ import { ButtonRow } from "../../components/ButtonRow";
 import { Callout } from "../../components/Callout";
 import { HeaderTextButton } from "../../components/HeaderBar";
 import { ProgressStep, type StepStatus } from "../../components/ProgressStep";
-import { useIsLowLayout } from "../../components/useIsLowLayout";
-import { GAP } from "../../app/theme";
+import { useFontScale } from "../../components/useFontScale";
+import { GAP, TALL_LAYOUT_MIN_HEIGHT } from "../../app/theme";
 import type { ConnectStage } from "../../protocols/obs/client";
 import { formatAddress } from "../../shared/validation/address";
 import { useOpenProfile } from "../profiles/hooks";
@@ -43,8 +43,9 @@ export function ConnectionOverlay({
   const profile = useOpenProfile();
   const state = useConnectionState((current) => current);
   const { failure } = state;
-  // A phone in landscape has room for the steps or for the failure and its actions, not for both.
-  const areStepsVisible = !useIsLowLayout() || !failure;
+  // In landscape or with large text, the steps would push the actions of a failure out of view.
+  const hasRoom = useWindowDimensions().height / useFontScale() >= TALL_LAYOUT_MIN_HEIGHT;
+  const areStepsVisible = hasRoom || !failure;
 
   return (
     <BottomPanel onDismiss={onCancel}>

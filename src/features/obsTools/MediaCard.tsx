@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   card: { padding: 14, gap: GAP.md },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: GAP.sm },
   texts: { flex: 1 },
-  mainButton: { flex: 1.2 },
+  mainButton: { flexGrow: 2 },
   progress: { gap: 6 },
   track: { height: 6, flexDirection: "row", borderRadius: CORNER.round, overflow: "hidden" },
 });

@@ -22,7 +22,7 @@ function getProblemKey(failure: SlideFailure) {
 interface SlideFailureNoticeProps {
   failure: SlideFailure;
   /** "banner" sits above slides that remain visible; the others replace them. */
-  layout: "full" | "compact" | "banner";
+  layout: "full" | "embedded" | "banner";
 }
 
 export function SlideFailureNotice({ failure, layout }: SlideFailureNoticeProps): ReactNode {
@@ -50,8 +50,8 @@ export function SlideFailureNotice({ failure, layout }: SlideFailureNoticeProps)
       icon={icon}
       title={title}
       message={t(`slides.problem.${problemKey}.message`, { address })}
-      actions={isLogin ? [setupAction] : [retryAction, setupAction]}
-      isCompact={layout === "compact"}
+      actions={isLogin ? [setupAction] : [setupAction, retryAction]}
+      isEmbedded={layout === "embedded"}
     />
   );
 }

@@ -12,18 +12,18 @@ export interface SlideMessageProps {
   icon: IconName;
   title: string;
   message: string;
-  /** The first is the main action. */
+  /** The last is the main action. */
   actions: ButtonProps[];
-  isCompact: boolean;
+  isEmbedded: boolean;
 }
 
-/** A state without slides: the full template, or a card where there is little room. */
-export function SlideMessage({ actions, isCompact, ...content }: SlideMessageProps): ReactNode {
+/** A state without slides: the full template, or a card in a side column. */
+export function SlideMessage({ actions, isEmbedded, ...content }: SlideMessageProps): ReactNode {
   const buttons = actions.map((action, index) => (
-    <Button key={action.title} variant={index === 0 ? "primary" : "secondary"} {...action} />
+    <Button key={action.title} variant={index === actions.length - 1 ? "primary" : "secondary"} {...action} />
   ));
   const buttonRow = buttons.length > 0 && <ButtonRow>{buttons}</ButtonRow>;
-  if (!isCompact) return <StateMessage {...content}>{buttonRow}</StateMessage>;
+  if (!isEmbedded) return <StateMessage {...content}>{buttonRow}</StateMessage>;
   return (
     <ScrollView>
       <Card style={styles.card}>

@@ -11,6 +11,8 @@ import type { Slide } from "../../protocols/slides/types";
 /** "blank" is the live slide while it is hidden; "pending" is requested and not yet confirmed. */
 export type SlideRole = "idle" | "pending" | "live" | "blank";
 
+const TAG_WIDTH = 54;
+
 const BORDER_COLORS: Record<SlideRole, ColorName> = {
   idle: "divider",
   pending: "accent",
@@ -52,6 +54,7 @@ export const SlideRow = memo(function SlideRow(props: SlideRowProps): ReactNode 
             color="textMuted"
             numberOfLines={2}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.tagText}
           >
             {isNumbered ? slide.tag || index + 1 : name}
           </AppText>
@@ -108,12 +111,13 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 56,
     flexDirection: "row",
-    gap: GAP.sm,
+    gap: 6,
     paddingVertical: 14,
     paddingHorizontal: GAP.md,
     borderRadius: CORNER.lg,
   },
-  tag: { minWidth: 58, maxWidth: 80, alignItems: "flex-start", paddingTop: 2 },
+  tag: { minWidth: TAG_WIDTH, alignItems: "flex-start", paddingTop: 2 },
+  tagText: { maxWidth: TAG_WIDTH },
   body: { flex: 1, gap: GAP.xs },
   // At 15 pt a typical line of a hymn fits a phone without wrapping.
   text: { fontSize: 15 },

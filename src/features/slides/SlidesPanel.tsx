@@ -13,7 +13,14 @@ import { SlideList } from "./SlideList";
 import { SlideMessage } from "./SlideMessage";
 import { selectFailure } from "./state";
 
-function PanelContent({ isCompact }: { isCompact: boolean }): ReactNode {
+interface SlidesPanelProps {
+  /** For a side column of another tab. */
+  isEmbedded?: boolean;
+  /** Shortens the heading to one line. */
+  isCompact?: boolean;
+}
+
+function PanelContent({ isEmbedded = false, isCompact = isEmbedded }: SlidesPanelProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasNetwork = useHasNetwork();
@@ -39,11 +46,11 @@ function PanelContent({ isCompact }: { isCompact: boolean }): ReactNode {
         title={t("slides.noNetworkTitle")}
         message={t("slides.noNetworkMessage")}
         actions={[]}
-        isCompact={isCompact}
+        isEmbedded={isEmbedded}
       />
     );
   }
-  if (failure) return <SlideFailureNotice failure={failure} layout={isCompact ? "compact" : "full"} />;
+  if (failure) return <SlideFailureNotice failure={failure} layout={isEmbedded ? "embedded" : "full"} />;
   if (!program) return <LoadingMessage message={t("slides.connecting")} />;
   const serviceAction = { title: t("slides.chooseItem"), onPress: () => navigation.navigate("SlideService") };
   return (
@@ -52,16 +59,16 @@ function PanelContent({ isCompact }: { isCompact: boolean }): ReactNode {
       title={t("slides.nothingLiveTitle")}
       message={t("slides.nothingLiveMessage", { program })}
       actions={hasServiceItems ? [serviceAction] : []}
-      isCompact={isCompact}
+      isEmbedded={isEmbedded}
     />
   );
 }
 
 /**
  * The live item, its slides and the pinned controls. It fills its parent, adds no outer padding, and follows
- * the server while its screen has focus. `isCompact` suits a side column or a low window.
+ * the server while its screen has focus.
  */
-export function SlidesPanel({ isCompact = true }: { isCompact?: boolean }): ReactNode {
+export function SlidesPanel({ isEmbedded = false, isCompact }: SlidesPanelProps): ReactNode {
   const { t } = useTranslation();
   const address = useSlideAddress();
   const openSetup = useOpenSlideSetup();
@@ -74,14 +81,14 @@ export function SlidesPanel({ isCompact = true }: { isCompact?: boolean }): Reac
         title={t("slides.noServerTitle")}
         message={t("slides.noServerMessage")}
         actions={[{ title: t("slides.setUp"), onPress: openSetup }]}
-        isCompact={isCompact}
+        isEmbedded={isEmbedded}
       />
     );
   }
   return (
     <View style={styles.column}>
       <View style={styles.column}>
-        <PanelContent isCompact={isCompact} />
+        <PanelContent isEmbedded={isEmbedded} isCompact={isCompact} />
       </View>
       <SlideControls />
     </View>

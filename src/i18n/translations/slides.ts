@@ -77,7 +77,7 @@ export const es: typeof en = {
   now: "Ahora",
   then: "Luego",
   role: { live: "en vivo", blank: "oculta" },
-  badge: { live: "EN VIVO", blank: "OCULTA" },
+  badge: { live: "VIVO", blank: "OCULTA" },
   position: "Lámina {{number}} de {{total}}",
   upNext: "Sigue: {{title}}",
   nextItem: "Ir a {{title}}",
