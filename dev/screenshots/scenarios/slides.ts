@@ -37,7 +37,7 @@ export const captureOpenLp: Scenario = async ({ t, page, venue, openVenue, find,
   openLp.setPassword(null);
   openLp.update({ liveItem: null });
   await find(t("slides.problem.loginMissing.title")).waitFor({ state: "hidden" });
-  await page.getByText(t("slides.nothingLiveTitle")).waitFor();
+  await page.getByText(t("slides.nothingLiveTitle")).last().waitFor();
   await capture("nothing-live");
   openLp.update({ liveItem: items[1], slideIndex: 0 });
   await find(t("slides.slide", { number: 1 })).waitFor();
@@ -50,7 +50,7 @@ export const captureNoServer: Scenario = async (context) => {
   venue.slides.openLp.faults.unansweredPaths = /./;
   await openVenue(t("tabs.Slides"));
   await capture("connecting");
-  await page.getByText(t("slides.problem.unreachable.title")).waitFor();
+  await page.getByText(t("slides.problem.unreachable.title")).last().waitFor();
   await capture("unreachable");
   await editServer(context, t("profiles.slideHost"), "");
   await capture("no-server");
@@ -67,6 +67,6 @@ export const captureProPresenter: Scenario = async (context) => {
   await capture("propresenter");
   proPresenter.faults.responses.set("/v1/presentation/active", { status: 200, body: { presentation: null } });
   proPresenter.state.isInPlaylist = false;
-  await page.getByText(t("slides.excerptTitle")).waitFor();
+  await page.getByText(t("slides.excerptTitle")).last().waitFor();
   await capture("propresenter-excerpt");
 };
