@@ -1,6 +1,8 @@
 import { registerRootComponent } from "expo";
 import App from "../../App";
 import { openDatabase } from "../../src/shared/database/database";
+import { seedBenchmarkVenue } from "../benchmark/seedBenchmarkVenue";
+import { isVenueName, VENUE_SIZES } from "../benchmark/venues";
 import { seedDemoVenue } from "../demo/seedDemoVenue";
 import type { DeviceControls } from "../sockets/simulatedDevice";
 import { createPreviewPlatform } from "./previewPlatform";
@@ -12,12 +14,17 @@ declare global {
   }
 }
 
-const isFreshInstall = new URLSearchParams(location.search).has("empty");
-const { platform, controls } = createPreviewPlatform(!isFreshInstall);
+const query = new URLSearchParams(location.search);
+const benchmarkVenueName = query.get("benchmark");
+const isDemo = !query.has("empty") && benchmarkVenueName === null;
+const { platform, controls } = createPreviewPlatform(isDemo);
 window.device = controls;
 
 async function openSeededDatabase(): ReturnType<typeof platform.openDatabase> {
-  if (!isFreshInstall) await seedDemoVenue(await openDatabase(platform));
+  if (isDemo) await seedDemoVenue(await openDatabase(platform));
+  if (isVenueName(benchmarkVenueName)) {
+    await seedBenchmarkVenue(await openDatabase(platform), VENUE_SIZES[benchmarkVenueName]);
+  }
   return platform.openDatabase();
 }
 

@@ -1,73 +1,8 @@
-import { spawn, type SpawnOptions } from "node:child_process";
-import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
-import { createServer } from "node:net";
-import { networkInterfaces, tmpdir } from "node:os";
-import path from "node:path";
-import which from "which";
-import { listen } from "../../dev/fakes/listen";
+import * as desktop from "../../dev/programs/desktop";
 import { registerCleanup } from "./cleanup";
 
-/** Starts a program that is killed after the test. It refuses to run where the network is reachable. */
-export function spawnProgram(command: string, commandArguments: string[], options: SpawnOptions = {}) {
-  if (Object.keys(networkInterfaces()).some((interfaceName) => interfaceName !== "lo")) {
-    throw new Error(`${command} must run in a loopback-only network namespace; use npm run test:integration`);
-  }
-  const child = spawn(which.sync(command), commandArguments, { stdio: "ignore", ...options });
-  const exited = once(child, "exit");
-  async function kill(signal: NodeJS.Signals = "SIGKILL") {
-    child.kill(signal);
-    await exited;
-  }
-  registerCleanup(kill);
-  return { child, kill };
-}
+export { findFreePort, formatIni } from "../../dev/programs/desktop";
 
-export async function findFreePort() {
-  const server = createServer();
-  const port = await listen(server, {});
-  await once(server.close(), "close");
-  return port;
-}
-
-/** A virtual display and an empty home directory. Returns the environment for a Qt program. */
-export async function createDesktop() {
-  const homeDirectory = await mkdtemp(path.join(tmpdir(), "boothless-"));
-  registerCleanup(() => rm(homeDirectory, { recursive: true, force: true, maxRetries: 5 }));
-  const xvfbArguments = [
-    "-displayfd",
-    "1",
-    "-screen",
-    "0",
-    "1280x800x24",
-    "-nolisten",
-    "tcp",
-    "-nolisten",
-    "unix",
-  ];
-  const xvfb = spawnProgram("Xvfb", xvfbArguments, { stdio: ["ignore", "pipe", "ignore"] });
-  registerCleanup(() => xvfb.kill("SIGTERM"));
-  const [displayNumber] = await once(xvfb.child.stdout, "data");
-  const environment = {
-    PATH: process.env.PATH,
-    HOME: homeDirectory,
-    XDG_RUNTIME_DIR: homeDirectory,
-    TMPDIR: homeDirectory,
-    DISPLAY: `:${String(displayNumber).trim()}`,
-    LANG: "C.UTF-8",
-    LIBGL_ALWAYS_SOFTWARE: "1",
-    QT_QPA_PLATFORM: "xcb",
-    DBUS_SESSION_BUS_ADDRESS: "disabled:",
-  };
-  return { homeDirectory, environment };
-}
-
-export function formatIni(sections: Record<string, Record<string, unknown>>) {
-  return Object.entries(sections)
-    .flatMap(([section, values]) => [
-      `[${section}]`,
-      ...Object.entries(values).map(([key, value]) => `${key}=${value}`),
-    ])
-    .join("\n")
-    .concat("\n");
-}
+// Programs and desktops end with the test.
+export const spawnProgram = desktop.spawnProgram.bind(null, registerCleanup);
+export const createDesktop = desktop.createDesktop.bind(null, registerCleanup);
