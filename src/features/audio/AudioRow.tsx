@@ -21,14 +21,24 @@ interface AudioRowProps {
   width: number;
 }
 
+/** A component of its own, so that a mute does not render the row's meter and fader. */
+function InputStatus({ inputName, filterText }: { inputName: string; filterText: string | null }): ReactNode {
+  const { t } = useTranslation();
+  const isMuted = useAudioState((state) => selectIsMuted(state, inputName));
+  if (!isMuted && filterText === null) return null;
+  return (
+    <AppText variant="detail" color={isMuted ? "danger" : "textMuted"} style={styles.status}>
+      {isMuted ? t("audio.muted") : filterText}
+    </AppText>
+  );
+}
+
 export const AudioRow = memo(function AudioRow({ inputName, width }: AudioRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = width / useWindowDimensions().fontScale < MIN_WIDTH_FOR_STATUS;
-  const isMuted = useAudioState((state) => selectIsMuted(state, inputName));
   const filterCount = useAudioState((state) => selectFilters(state, inputName).length);
   const filterText = filterCount > 0 ? t("audio.filterCount", { count: filterCount }) : null;
-  const statusText = isMuted ? t("audio.muted") : filterText;
 
   return (
     <Card style={[styles.card, { width }]}>
@@ -45,11 +55,7 @@ export const AudioRow = memo(function AudioRow({ inputName, width }: AudioRowPro
               <AppText isBold numberOfLines={1} style={styles.name}>
                 {inputName}
               </AppText>
-              {statusText !== null && !isCompact && (
-                <AppText variant="detail" color={isMuted ? "danger" : "textMuted"} style={styles.status}>
-                  {statusText}
-                </AppText>
-              )}
+              {!isCompact && <InputStatus inputName={inputName} filterText={filterText} />}
               <Icon name="chevron-forward" size={12} color="textMuted" />
             </View>
             <VolumeReadout inputName={inputName} />

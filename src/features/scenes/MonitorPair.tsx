@@ -9,6 +9,9 @@ import { useSceneState } from "./hooks";
 import { SceneMonitor } from "./SceneMonitor";
 import { selectIsStudioMode } from "./state";
 
+/** Two pictures of this width cost about as many bytes as the phone's single one. */
+const PICTURE_WIDTH = 480;
+
 function PreviewHint(): ReactNode {
   const { t } = useTranslation();
   return (
@@ -26,8 +29,10 @@ export function MonitorPair(): ReactNode {
   const isStudioMode = useSceneState(selectIsStudioMode);
   return (
     <View style={styles.pair}>
-      <View style={styles.half}>{isStudioMode ? <SceneMonitor role="preview" /> : <PreviewHint />}</View>
-      <SceneMonitor role="program" style={styles.half} />
+      <View style={styles.half}>
+        {isStudioMode ? <SceneMonitor role="preview" pictureWidth={PICTURE_WIDTH} /> : <PreviewHint />}
+      </View>
+      <SceneMonitor role="program" pictureWidth={PICTURE_WIDTH} style={styles.half} />
     </View>
   );
 }

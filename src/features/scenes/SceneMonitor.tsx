@@ -8,18 +8,24 @@ import { PICTURE_ASPECT_RATIO, SourcePicture } from "../pictures/SourcePicture";
 import { TallyFrame } from "../pictures/TallyFrame";
 import { useMonitoredScene } from "./hooks";
 
-const MONITOR_PICTURE_WIDTH = 640;
+const DEFAULT_PICTURE_WIDTH = 640;
 
 interface SceneMonitorProps {
   role: "program" | "preview";
+  /** In pixels. */
+  pictureWidth?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The large picture of the program or preview scene. A tap opens it full screen. */
-export function SceneMonitor({ role, style }: SceneMonitorProps): ReactNode {
+export function SceneMonitor({
+  role,
+  pictureWidth = DEFAULT_PICTURE_WIDTH,
+  style,
+}: SceneMonitorProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sceneName = useMonitoredScene(role, MONITOR_PICTURE_WIDTH);
+  const sceneName = useMonitoredScene(role, pictureWidth);
   return (
     <PressTarget
       label={t(`scenes.picture.${role}`, { name: sceneName ?? "" })}

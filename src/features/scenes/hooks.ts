@@ -9,6 +9,8 @@ import { selectPreviewScene, selectProgramScene, selectSceneNames, type SceneSta
 
 const THUMBNAIL_WIDTH = 256;
 const THUMBNAIL_INTERVAL_MS = 8000;
+/** Multiples of the user's refresh interval. The preview is not on air, so it leaves its bytes to the meters. */
+const INTERVAL_FACTORS = { program: 1, preview: 2 };
 
 export function useSceneState<Slice>(selector: (state: SceneState) => Slice): Slice {
   return useStore(useVenueSession().scenes.store, selector);
@@ -42,10 +44,10 @@ export function useVisibleSceneNames(): readonly string[] {
   );
 }
 
-/** Returns the scene that has `role`, and keeps its picture fresh at the user's refresh rate. */
+/** Returns the scene that has `role`, and keeps its picture fresh. */
 export function useMonitoredScene(role: "program" | "preview", pictureWidth: number): string | null {
   const sceneName = useSceneState(role === "program" ? selectProgramScene : selectPreviewScene);
-  usePictureRefresh(sceneName, pictureWidth, useSetting("pictureIntervalMs"));
+  usePictureRefresh(sceneName, pictureWidth, useSetting("pictureIntervalMs") * INTERVAL_FACTORS[role]);
   return sceneName;
 }
 
