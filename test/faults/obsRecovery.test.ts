@@ -54,6 +54,18 @@ it("reconnects when the end of a switch is never announced, although meter event
   await expectPhoneToMatchObs(phone, computer);
 });
 
+it("reconnects after one timeout when the link dies during a switch that the phone requested", async () => {
+  const { computer, obs, phone, session } = await openVenue();
+  obs.collections.timing.switchDurationMs = 4000;
+  ignoreFailure(session.obsTools.collections.switchCollection("Wedding"));
+  await advanceTime(500);
+
+  phone.link.silenceSockets();
+  await advanceTime(62_000);
+
+  await expectPhoneToMatchObs(phone, computer);
+});
+
 it.each([
   ["GetSceneList", "SetCurrentProgramScene", { sceneName: "Wide" }],
   [

@@ -43,7 +43,8 @@ export function createCollectionSwitch(
         });
       } finally {
         isRequested = false;
-        onChange(isAnnounced);
+        // Reporting an announced switch again would restart its timeout.
+        if (!isAnnounced) onChange(false);
       }
     },
   };
