@@ -10,7 +10,8 @@ export async function writeContactSheet(
   { width, height }: Variant["viewport"],
   outputPath: string,
 ): Promise<void> {
-  const columnCount = Math.ceil(Math.sqrt((screenshotPaths.length * SHEET_ASPECT_RATIO * height) / width));
+  const idealColumnCount = Math.sqrt((screenshotPaths.length * SHEET_ASPECT_RATIO * height) / width);
+  const columnCount = Math.min(screenshotPaths.length, Math.ceil(idealColumnCount));
   const rowCount = Math.ceil(screenshotPaths.length / columnCount);
   const layers = await Promise.all(
     screenshotPaths.map(async (screenshotPath, index) => ({

@@ -56,7 +56,11 @@ export function BottomPanel({ onDismiss, footer, children }: BottomPanelProps): 
           { backgroundColor: palette.card, borderColor: palette.divider },
         ]}
       >
-        <ScrollView bounces={false} contentContainerStyle={[styles.content, !footer && styles.end]}>
+        <ScrollView
+          bounces={false}
+          persistentScrollbar
+          contentContainerStyle={[styles.content, !footer && styles.end]}
+        >
           {children}
         </ScrollView>
         {footer && <View style={[styles.footer, styles.end]}>{footer}</View>}

@@ -1,5 +1,6 @@
 import { Children, cloneElement, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { GAP } from "../app/theme";
 import type { ButtonProps } from "./Button";
 import { useFontScale } from "./useFontScale";
 
@@ -20,5 +21,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, gap: 6, paddingHorizontal: GAP.sm },
 });

@@ -26,7 +26,7 @@ export function HeaderBar({
   return (
     <View style={{ backgroundColor: usePalette().card, paddingTop: isUnderStatusBar ? insets.top : 0 }}>
       <View style={styles.bar}>
-        <View style={styles.side}>{leading}</View>
+        <View style={[styles.side, !leading && styles.narrowSide]}>{leading}</View>
         <View style={styles.titles}>
           <AppText
             variant="title"
@@ -39,7 +39,7 @@ export function HeaderBar({
           </AppText>
           {subtitle}
         </View>
-        <View style={[styles.side, styles.trailing]}>{trailing}</View>
+        <View style={[styles.side, styles.trailing, !leading && styles.narrowSide]}>{trailing}</View>
       </View>
     </View>
   );
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: 54, flexDirection: "row", alignItems: "center", paddingHorizontal: GAP.xs },
   titles: { flexShrink: 1, alignItems: "center" },
   side: { flex: 1, minWidth: 92, flexDirection: "row", alignItems: "center" },
+  narrowSide: { minWidth: 72 },
   trailing: { justifyContent: "flex-end" },
   textButton: {
     minHeight: MIN_TARGET_SIZE,

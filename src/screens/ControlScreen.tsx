@@ -62,13 +62,13 @@ function LandscapePhoneLayout(): ReactNode {
   );
 }
 
-function SideColumn(): ReactNode {
+function SideColumn({ isPortrait }: { isPortrait: boolean }): ReactNode {
   const { t } = useTranslation();
   const hasScenes = useHasScenes();
   const hasSlides = useSlideAddress() !== null;
   if (!hasScenes && !hasSlides) return null;
   return (
-    <View style={styles.sideColumn}>
+    <View style={[styles.sideColumn, isPortrait && styles.portraitSideColumn]}>
       {hasScenes && (
         <View style={styles.sidePanel}>
           <SectionHeading title={t("tabs.Audio")} />
@@ -101,7 +101,7 @@ function TabletLayout({ isPortrait }: { isPortrait: boolean }): ReactNode {
           <CueBar />
           <TransitionBar />
         </View>
-        <SideColumn />
+        <SideColumn isPortrait={isPortrait} />
       </View>
     </>
   );
@@ -135,5 +135,7 @@ const styles = StyleSheet.create({
   compactMonitor: { width: "52%", alignSelf: "center" },
   monitors: { paddingHorizontal: GAP.lg, paddingTop: GAP.md },
   sideColumn: { width: 368, gap: GAP.md, paddingTop: GAP.md, paddingRight: GAP.lg, paddingBottom: GAP.sm },
+  // Lines the two columns up with the two monitors above them.
+  portraitSideColumn: { width: "50%", marginLeft: -10, paddingLeft: 6, paddingTop: 14 },
   sidePanel: { flex: 1, gap: GAP.sm },
 });

@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GAP, WIDE_LAYOUT_MIN_WIDTH } from "../app/theme";
 import { IconButton } from "../components/IconButton";
+import { useFontScale } from "../components/useFontScale";
 import { useSlideState } from "../features/slides/hooks";
 import { ServiceList } from "../features/slides/ServiceList";
 import { SlidesPanel } from "../features/slides/SlidesPanel";
 import { VenueTabLayout } from "./VenueTabLayout";
 
-/** Lower windows, such as a small phone or one in landscape, get the compact panel. */
+/** A small phone, one in landscape or one with large text gets the compact panel. */
 const MIN_FULL_PANEL_HEIGHT = 640;
 
 export function SlidesScreen(): ReactNode {
@@ -17,8 +18,8 @@ export function SlidesScreen(): ReactNode {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const hasService = useSlideState((state) => Boolean(state.snapshot?.serviceItems));
-  const isCompact = height < MIN_FULL_PANEL_HEIGHT;
-  const hasServiceColumn = hasService && !isCompact && width >= WIDE_LAYOUT_MIN_WIDTH;
+  const isCompact = height / useFontScale() < MIN_FULL_PANEL_HEIGHT;
+  const hasServiceColumn = hasService && height >= MIN_FULL_PANEL_HEIGHT && width >= WIDE_LAYOUT_MIN_WIDTH;
   const serviceButton = (
     <IconButton icon="list" label={t("slides.service")} onPress={() => navigation.navigate("SlideService")} />
   );

@@ -61,6 +61,9 @@ export const captureSetup: Scenario = async ({ t, page, openVenue, press, fill, 
   await press(t("cameras.test"));
   await page.getByText(t("cameras.testPassed")).scrollIntoViewIfNeeded();
   await capture("editor-tested");
+  await press(t("cameras.source"));
+  await capture("source-choice");
+  await press(t("cameras.noSource"));
   await page.getByText(t("cameras.isTiltInverted")).scrollIntoViewIfNeeded();
   await capture("editor-end");
   await press(t("common.save"));

@@ -34,3 +34,15 @@ export const captureDeniedPermission: Scenario = async ({ page, openApp, press, 
   await press(DEMO_VENUE_NAME);
   await capture("permission");
 };
+
+export const captureLoading: Scenario = async ({ t, venue, openVenue, press, capture }) => {
+  for (const requestType of ["GetSceneList", "GetInputList", "GetStreamStatus"]) {
+    venue.obs.faults.ignoredRequestTypes.add(requestType);
+  }
+  await openVenue();
+  await capture("loading-scenes");
+  await press(t("tabs.Audio"), "tab");
+  await capture("loading-audio");
+  await press(t("tabs.Output"), "tab");
+  await capture("loading-output");
+};

@@ -18,12 +18,15 @@ async function dragLastRowUp({ page, capture }: ScenarioContext, stateName: stri
   await page.waitForTimeout(DROP_DELAY_MS);
 }
 
-export const captureRun: Scenario = async ({ t, page, venue, openVenue, press, capture }) => {
+export const captureRun: Scenario = async ({ t, page, venue, openVenue, press, longPress, capture }) => {
   await openVenue();
   await capture("buttons");
   await venue.obs.execute("SetStudioModeEnabled", { studioModeEnabled: true });
   await venue.obs.execute("RemoveInput", { inputName: "Band Mix" });
   await capture("missing-target-studio");
+  await longPress(t("cues.runLabel", { name: "Sermon" }));
+  await capture("steps");
+  await press(t("common.close"));
   await press(t("cues.runLabel", { name: "Sermon" }));
   await capture("running");
   await press("Sermon ·");

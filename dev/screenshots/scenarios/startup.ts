@@ -16,3 +16,16 @@ export const captureRenderError: Scenario = async ({ t, page, openVenue, press, 
   await page.getByText(t("startup.renderFailedTitle")).waitFor();
   await capture("render-error");
 };
+
+export const captureNewerDatabase: Scenario = async ({ t, page, openApp, capture }) => {
+  await page.addInitScript(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source === "PRAGMA user_version") message.data.source = "SELECT 999 AS user_version";
+      postMessage.call(this, message);
+    };
+  });
+  await openApp();
+  await page.getByText(t("startup.databaseNewerTitle")).waitFor();
+  await capture("database-newer");
+};

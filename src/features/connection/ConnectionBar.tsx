@@ -44,7 +44,8 @@ export function ConnectionBar(): ReactNode {
   const state = useConnectionState((current) => current);
   const { tone, icon, title, detail } = describeConnection(t, state, useHasNetwork());
   const { color, fill } = TONES[tone];
-  const isCompact = useWindowDimensions().width < MIN_WIDTH_WITH_ICON && state.failure !== null;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width < MIN_WIDTH_WITH_ICON && state.failure !== null;
   const textProps = {
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
@@ -59,7 +60,7 @@ export function ConnectionBar(): ReactNode {
           <AppText {...textProps} variant={isCompact ? "detail" : "body"} color={color} isBold>
             {title}
           </AppText>
-          <AppText {...textProps} variant="caption" numberOfLines={isCompact ? 2 : 1}>
+          <AppText {...textProps} variant="caption" numberOfLines={isCompact && fontScale <= 1 ? 2 : 1}>
             {detail}
           </AppText>
         </View>

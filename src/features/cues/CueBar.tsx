@@ -13,7 +13,8 @@ export function CueBar(): ReactNode {
   const targets = useCueTargets();
   if (!cues?.length) return null;
   return (
-    <View style={[styles.bar, { borderColor: palette.divider }]}>
+    <View>
+      <View style={[styles.divider, { backgroundColor: palette.divider }]} />
       <CueStatusLine cues={cues} targets={targets} />
       <ScrollView
         horizontal
@@ -30,6 +31,6 @@ export function CueBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  divider: { height: StyleSheet.hairlineWidth, marginHorizontal: GAP.lg },
   buttons: { flexGrow: 1, gap: GAP.sm, paddingHorizontal: GAP.lg, paddingBottom: GAP.sm },
 });

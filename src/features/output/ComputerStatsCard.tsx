@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DISABLED_OPACITY, GAP } from "../../app/theme";
-import { AppText } from "../../components/AppText";
+import { AppText, COMPACT_FONT_SCALE } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { formatNumber } from "./formatters";
 import { useOutputState } from "./hooks";
@@ -22,10 +22,15 @@ function Stat({ field, fractionDigitCount, unit = "" }: StatProps): ReactNode {
   const label = t(`output.stats.${field}`);
   return (
     <View accessible aria-label={`${label}, ${text}`} style={styles.stat}>
-      <AppText variant="title" isTabular style={styles.text}>
+      <AppText variant="title" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.text}>
         {text}
       </AppText>
-      <AppText variant="detail" color="textMuted" style={styles.text}>
+      <AppText
+        variant="detail"
+        color="textMuted"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.text}
+      >
         {label}
       </AppText>
     </View>

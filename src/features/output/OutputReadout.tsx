@@ -4,17 +4,20 @@ import { StyleSheet, View } from "react-native";
 import { DISABLED_OPACITY, GAP } from "../../app/theme";
 import { AppText, COMPACT_FONT_SCALE } from "../../components/AppText";
 import { StatusPill } from "../../components/StatusPill";
+import { useFontScale } from "../../components/useFontScale";
 import { formatBitrate, formatDiskSpace, formatNumber } from "./formatters";
 import { useOutputState } from "./hooks";
 import { computeDroppedPercent, getDropSeverity } from "./samples";
 import { selectBitsPerSecond, selectFreeDiskSpaceMb } from "./selectors";
 import type { OutputKind } from "./types";
 
+const DETAILS_MIN_WIDTH = 100;
 const SEVERITY_ICONS = { healthy: "checkmark-circle", warning: "warning", danger: "alert-circle" } as const;
 
 /** The timer and the frame counts, with the stream's bitrate or the recording's free disk space. */
 export function OutputReadout({ kind }: { kind: OutputKind }): ReactNode {
   const { t, i18n } = useTranslation();
+  const fontScale = useFontScale();
   const locale = i18n.language;
   const { phase, timecode, skippedFrames, totalFrames } = useOutputState((state) => state[kind].status);
   const isCurrent = useOutputState((state) => state.isCurrent);
@@ -49,7 +52,7 @@ export function OutputReadout({ kind }: { kind: OutputKind }): ReactNode {
           tone={phase === "idle" ? "neutral" : severity}
           icon={phase === "idle" ? undefined : SEVERITY_ICONS[severity]}
         />
-        <View style={styles.details}>
+        <View style={[styles.details, { flexBasis: DETAILS_MIN_WIDTH * fontScale }]}>
           <AppText variant="detail" color="textMuted" isTabular aria-label={t("output.frameCounts", counts)}>
             {`${counts.skipped} / ${counts.total}`}
           </AppText>
@@ -78,7 +81,6 @@ const styles = StyleSheet.create({
   },
   details: {
     flexGrow: 1,
-    flexBasis: 100,
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",

@@ -47,7 +47,11 @@ export const SlideRow = memo(function SlideRow(props: SlideRowProps): ReactNode 
     <>
       <View style={styles.tag}>
         {isCurrent ? (
-          <Badge kind={role === "live" ? "program" : "neutral"} text={t(`slides.badge.${role}`)} />
+          <Badge
+            kind={role === "live" ? "program" : "neutral"}
+            text={t(`slides.badge.${role}`)}
+            style={styles.badge}
+          />
         ) : (
           <AppText
             variant="detail"
@@ -117,6 +121,8 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.lg,
   },
   tag: { minWidth: TAG_WIDTH, alignItems: "flex-start", paddingTop: 2 },
+  // A long badge extends into the gap, so that the text does not reflow.
+  badge: { marginRight: -GAP.xs },
   tagText: { maxWidth: TAG_WIDTH },
   body: { flex: 1, gap: GAP.xs },
   // At 15 pt a typical line of a hymn fits a phone without wrapping.
