@@ -34,11 +34,16 @@ function PhoneLayout(): ReactNode {
       <SceneGrid
         header={
           !isMonitorHidden && (
-            <SceneMonitor role="program" style={isMonitorCompact && styles.compactMonitor} />
+            <SceneMonitor
+              role="program"
+              style={[styles.phoneMonitor, isMonitorCompact && styles.compactMonitor]}
+            />
           )
         }
       />
-      <CueBar />
+      <View style={isStudioMode && styles.cuesAboveTransition}>
+        <CueBar />
+      </View>
       <TransitionBar />
     </>
   );
@@ -132,6 +137,9 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: "row" },
   mainColumn: { flex: 1 },
   monitorColumn: { width: "44%", justifyContent: "space-between", marginRight: -GAP.lg },
+  // These two absorb their neighbours' padding, so that two whole rows of scenes fit a usual phone.
+  phoneMonitor: { marginTop: -GAP.xs, marginBottom: -GAP.sm },
+  cuesAboveTransition: { marginBottom: -6 },
   compactMonitor: { width: "52%", alignSelf: "center" },
   monitors: { paddingHorizontal: GAP.lg, paddingTop: GAP.md },
   sideColumn: { width: 368, gap: GAP.md, paddingTop: GAP.md, paddingRight: GAP.lg, paddingBottom: GAP.sm },
