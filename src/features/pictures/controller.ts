@@ -4,7 +4,7 @@ import { ObsRequestError } from "../../protocols/obs/errors";
 import type { ObsConnection } from "../connection/obsConnection";
 import { selectNextCapture, type Capture, type PictureRequest } from "./schedule";
 
-const JPEG_QUALITY = 50;
+const JPEG_QUALITY = 40;
 
 export interface PictureState {
   /** The latest data URI of each source. */

@@ -34,7 +34,6 @@ export function QrCode({ text, label, size }: { text: string; label: string; siz
   const uri = useMemo(() => buildSvgUri(text), [text]);
   return (
     <View role="img" aria-label={label} accessible accessibilityIgnoresInvertColors style={styles.frame}>
-      {/* The code can hold passwords, so it must not reach the disk cache. */}
       <Image source={{ uri }} cachePolicy="none" style={{ width: size, height: size }} />
     </View>
   );
