@@ -26,7 +26,9 @@ export function AudioMixer({ isEmbedded }: AudioMixerProps): ReactNode {
   const inputNames = useAudioState(useShallow(selectVisibleInputNames));
   const windowWidth = useWindowDimensions().width;
   const [layoutWidth, setLayoutWidth] = useState(0);
-  const listWidth = (layoutWidth || windowWidth) - (isEmbedded ? 0 : 2 * GAP.lg);
+  // An estimate with the wrong column count would mount every row twice.
+  const estimatedWidth = isEmbedded ? MIN_COLUMN_WIDTH : windowWidth;
+  const listWidth = (layoutWidth || estimatedWidth) - (isEmbedded ? 0 : 2 * GAP.lg);
   const fittingColumnCount = Math.floor((listWidth + GAP.md) / (MIN_COLUMN_WIDTH + GAP.md));
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(1, fittingColumnCount));
   const rowWidth = Math.floor((listWidth + GAP.md) / columnCount - GAP.md);
