@@ -23,7 +23,7 @@ export async function writeReadmePictures(): Promise<void> {
   for (const [name, screenshotPath] of Object.entries(README_PICTURES)) {
     await sharp(screenshotPath)
       .resize({ width: MAX_WIDTH, withoutEnlargement: true })
-      .jpeg({ quality: 80, chromaSubsampling: "4:4:4", mozjpeg: true })
+      .jpeg({ quality: 76, mozjpeg: true })
       .toFile(path.join(README_PICTURE_DIRECTORY, `${name}.jpg`));
   }
 }

@@ -30,7 +30,7 @@ export function StateMessage({ icon, title, message, action, children }: StateMe
       <AppText variant="display" role="heading" style={styles.text}>
         {title}
       </AppText>
-      <AppText color="textMuted" style={styles.text}>
+      <AppText color="textMuted" style={[styles.text, isLow && styles.wideText]}>
         {message}
       </AppText>
       <View style={styles.actions}>
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   },
   compactContainer: { gap: GAP.sm, paddingHorizontal: GAP.lg, paddingTop: GAP.md, paddingBottom: GAP.md },
   text: { textAlign: "center", maxWidth: 420 },
+  wideText: { maxWidth: 600 },
   actions: { width: "100%", maxWidth: 340, gap: GAP.md, marginTop: GAP.md },
 });

@@ -75,7 +75,7 @@ function SideColumn({ isPortrait }: { isPortrait: boolean }): ReactNode {
   return (
     <View style={[styles.sideColumn, isPortrait && styles.portraitSideColumn]}>
       {hasScenes && (
-        <View style={styles.sidePanel}>
+        <View style={[styles.sidePanel, styles.mixerPanel]}>
           <SectionHeading title={t("tabs.Audio")} />
           <AudioMixer isEmbedded />
         </View>
@@ -146,4 +146,5 @@ const styles = StyleSheet.create({
   // Lines the two columns up with the two monitors above them.
   portraitSideColumn: { width: "50%", marginLeft: -10, paddingLeft: 6, paddingTop: 14 },
   sidePanel: { flex: 1, gap: GAP.sm },
+  mixerPanel: { flex: 1.26 },
 });
