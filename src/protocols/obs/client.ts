@@ -60,6 +60,7 @@ export function openObsClient(
   let isHeartbeatPaused = false;
   let requestedSubscriptions: number = EventSubscription.standard;
   let sentSubscriptions = requestedSubscriptions;
+  let isReidentifying = false;
 
   const channel = createRequestChannel((message) => {
     requireConnection();
@@ -113,8 +114,10 @@ export function openObsClient(
     else if (phase === "switching") heartbeat.start(COLLECTION_SWITCH_TIMEOUT_MS);
   }
 
+  // OBS applies concurrent Reidentify messages in any order, so only one is in flight.
   function updateSubscriptions(): void {
-    if (phase !== "identified" || requestedSubscriptions === sentSubscriptions) return;
+    if (phase !== "identified" || isReidentifying || requestedSubscriptions === sentSubscriptions) return;
+    isReidentifying = true;
     sentSubscriptions = requestedSubscriptions;
     sendMessage({ opCode: OpCode.reidentify, payload: { eventSubscriptions: sentSubscriptions } });
   }
@@ -146,6 +149,9 @@ export function openObsClient(
       clearTimeout(connectTimer);
       enterPhase("identified");
       handlers.onIdentified();
+    } else if (opCode === OpCode.identified) {
+      isReidentifying = false;
+      updateSubscriptions();
     } else if (opCode === OpCode.event && (phase === "identified" || phase === "switching")) {
       handleEvent(payload);
     } else if (opCode === OpCode.requestResponse || opCode === OpCode.requestBatchResponse) {
