@@ -9,7 +9,6 @@ import { startDemoVenue } from "../demo/startDemoVenue";
 import { exportPreview, PROJECT_DIRECTORY } from "../expoCli";
 import { runCommand } from "../runCommand";
 import { writeContactSheet } from "./contactSheet";
-import { emulateFontScale } from "./fontScale";
 import { getScreenshotPath, OUTPUT_DIRECTORY } from "./paths";
 import { writeReadmePictures } from "./readmePictures";
 import { createScenarioContext, type Scenario } from "./scenario";
@@ -28,7 +27,7 @@ async function runScenario(
   variant: Variant,
   prefix: string,
 ): Promise<string[]> {
-  const { viewport, colorScheme, language, insets, fontScale } = variant;
+  const { viewport, colorScheme, language, insets } = variant;
   const venue = await startDemoVenue(DEMO_HOST);
   // The preview's database allows one page per browser context.
   const context = await browser.newContext({ viewport, colorScheme, locale: language, deviceScaleFactor: 2 });
@@ -45,7 +44,6 @@ async function runScenario(
   try {
     page.on("pageerror", (error) => console.error(error));
     await (await context.newCDPSession(page)).send("Emulation.setSafeAreaInsetsOverride", { insets });
-    if (fontScale) await emulateFontScale(page, fontScale);
     await scenario(createScenarioContext(page, venue, language, saveScreenshot));
   } catch (error) {
     console.error(`FAILED: ${prefix}.${scenario.name} in ${variant.name}:`, error);

@@ -6,8 +6,6 @@ export interface Variant {
   insets: { top: number; bottom: number; left?: number; right?: number };
   colorScheme: "light" | "dark";
   language: Language;
-  /** The system's text size, where 2 is 200%. */
-  fontScale?: number;
 }
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
@@ -24,7 +22,6 @@ export const VARIANTS: Variant[] = [
   { name: "small-dark", ...SMALL_PHONE, colorScheme: "dark", language: "en" },
   { name: "phone-light", ...PHONE, colorScheme: "light", language: "en" },
   { name: "phone-dark", ...PHONE, colorScheme: "dark", language: "en" },
-  { name: "phone-large-text", ...PHONE, colorScheme: "light", language: "en", fontScale: 2 },
   { name: "landscape-dark", ...LANDSCAPE_PHONE, colorScheme: "dark", language: "en" },
   { name: "tablet-light", ...PORTRAIT_TABLET, colorScheme: "light", language: "es" },
   { name: "tablet-dark", ...TABLET, colorScheme: "dark", language: "en" },
