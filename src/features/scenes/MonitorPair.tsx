@@ -9,8 +9,7 @@ import { useSceneState } from "./hooks";
 import { SceneMonitor } from "./SceneMonitor";
 import { selectIsStudioMode } from "./state";
 
-/** Two pictures of this width cost about as many bytes as the phone's single one. */
-const PICTURE_WIDTH = 480;
+const PREVIEW_PICTURE_WIDTH = 480;
 
 function PreviewHint(): ReactNode {
   const { t } = useTranslation();
@@ -30,9 +29,13 @@ export function MonitorPair(): ReactNode {
   return (
     <View style={styles.pair}>
       <View style={styles.half}>
-        {isStudioMode ? <SceneMonitor role="preview" pictureWidth={PICTURE_WIDTH} /> : <PreviewHint />}
+        {isStudioMode ? (
+          <SceneMonitor role="preview" pictureWidth={PREVIEW_PICTURE_WIDTH} />
+        ) : (
+          <PreviewHint />
+        )}
       </View>
-      <SceneMonitor role="program" pictureWidth={PICTURE_WIDTH} style={styles.half} />
+      <SceneMonitor role="program" style={styles.half} />
     </View>
   );
 }
