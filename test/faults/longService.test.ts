@@ -106,6 +106,7 @@ async function interruptEveryLink({ devices, phone, session }) {
 
 async function runCycle(service, cycleIndex: number) {
   const endMs = Date.now() + CYCLE_MS;
+  service.phone.link.silenceSockets();
   await renameEverything(service, String(cycleIndex));
   await interruptEveryLink(service);
   await visitEveryTab(service.session);

@@ -39,6 +39,14 @@ export function createPictureController(obs: ObsConnection): PictureController {
     setUri(sourceName, undefined);
   }
 
+  /** A source can be renamed or deleted while the app is away, with no event to remove its picture. */
+  function removeUnwatchedSources(): void {
+    const watchedNames = new Set([...requests].map(({ sourceName }) => sourceName));
+    for (const sourceName of store.getState().uris.keys()) {
+      if (!watchedNames.has(sourceName)) removeSource(sourceName);
+    }
+  }
+
   async function capturePicture({ sourceName, width, isBackground }: Capture): Promise<void> {
     isCapturing = true;
     history.requestedAt.set(sourceName, Date.now());
@@ -73,6 +81,7 @@ export function createPictureController(obs: ObsConnection): PictureController {
   obs.runWhileReady(() => {
     isReady = true;
     history.requestedAt.clear();
+    removeUnwatchedSources();
     scheduleCapture();
     return () => {
       isReady = false;
