@@ -5,6 +5,7 @@ import { GAP, TALL_LAYOUT_MIN_HEIGHT } from "../app/theme";
 import { SectionHeading } from "../components/SectionHeading";
 import { useIsWideLayout } from "../components/useIsWideLayout";
 import { AudioMixer } from "../features/audio/AudioMixer";
+import { useLeaveConfirmation } from "../features/connection/useLeaveConfirmation";
 import { CueBar } from "../features/cues/CueBar";
 import { CuePanelHost } from "../features/cues/CuePanel";
 import { useHasCues } from "../features/cues/hooks";
@@ -124,6 +125,7 @@ function ControlContent(): ReactNode {
 
 export function ControlScreen(): ReactNode {
   const { t } = useTranslation();
+  useLeaveConfirmation();
   return (
     <CuePanelHost>
       <VenueTabLayout title={t("tabs.Control")} headerAction={<StudioModeToggle />}>

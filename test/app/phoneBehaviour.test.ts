@@ -48,6 +48,15 @@ describe("the system back button", () => {
     expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
   });
 
+  test("asks before it leaves the venue from Control", async () => {
+    await openVenue();
+
+    pressSystemBack();
+    await press("Leave");
+
+    expect(await screen.findByRole("heading", { name: "Venues" })).toBeOnTheScreen();
+  });
+
   test("returns from another tab to Control, not out of the venue", async () => {
     await openVenue({ tab: "Output" });
 
