@@ -15,6 +15,7 @@ const FIXED_COLORS = {
   picture: "#0b0908",
   scrim: "rgba(8, 6, 4, 0.6)",
   shadow: "rgba(0, 0, 0, 0.28)",
+  selection: "rgba(190, 115, 70, 0.35)",
   transparent: "transparent",
 };
 

@@ -9,6 +9,8 @@ import { ReorderableRow, type ReorderableRowContent } from "./ReorderableRow";
 
 /** Above the scroll view's own threshold, so that a swipe that does not start on a handle scrolls. */
 const DRAG_ACTIVATION_DISTANCE = 12;
+/** On Android, a swipe elsewhere on a list too short to scroll would offset the next drag. */
+const HANDLE_AREA = { right: 0, width: 68 };
 
 interface ReorderableListProps<Item> {
   items: Item[];
@@ -57,12 +59,13 @@ export function ReorderableList<Item extends { id: string }>({
       }}
       onDragEnd={({ data }) => onReorder(data)}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      dragHitSlop={HANDLE_AREA}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      containerStyle={styles.fill}
+      containerStyle={styles.column}
       style={styles.fill}
       contentContainerStyle={[styles.content, { paddingBottom: GAP.xl + bottom }]}
     />
@@ -71,5 +74,6 @@ export function ReorderableList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", padding: GAP.lg },
+  column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  content: { padding: GAP.lg },
 });

@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import type { RouteProps } from "../app/navigation/types";
 import { useServices } from "../app/providers/servicesContext";
 import { SessionBoundary } from "../app/providers/sessionContext";
+import { CoveredContent } from "../components/CoveredContent";
 import { IconButton } from "../components/IconButton";
 import { PageLayout } from "../components/PageLayout";
 import { QueryContent } from "../components/QueryContent";
@@ -22,7 +22,7 @@ export function ProfilesScreen({ navigation }: RouteProps<"Profiles">): ReactNod
 
   return (
     <>
-      <View aria-hidden={isConnecting} style={styles.fill}>
+      <CoveredContent isCovered={isConnecting}>
         <PageLayout
           title={t("profiles.title")}
           trailing={
@@ -36,7 +36,7 @@ export function ProfilesScreen({ navigation }: RouteProps<"Profiles">): ReactNod
           <WifiBanner />
           <QueryContent query={profiles}>{(data) => <ProfileList profiles={data} />}</QueryContent>
         </PageLayout>
-      </View>
+      </CoveredContent>
       {isConnecting && (
         <SessionBoundary>
           <VenueEntry />
@@ -45,7 +45,3 @@ export function ProfilesScreen({ navigation }: RouteProps<"Profiles">): ReactNod
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { CORNER, usePalette } from "../../app/theme";
 import { AppText, MAX_FONT_SCALE } from "../AppText";
 import { IconButton } from "../IconButton";
@@ -75,7 +75,10 @@ export function TextField({
           onSubmitEditing={() => nextName && setFocus(nextName)}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={palette.textMuted}
-          selectionColor={palette.accent}
+          // Android paints the selection in exactly this colour, so it must be translucent there.
+          selectionColor={Platform.OS === "android" ? palette.selection : palette.accent}
+          cursorColor={palette.accent}
+          selectionHandleColor={palette.accent}
           style={[styles.input, { color: palette.text }]}
         />
         {isSecret && (

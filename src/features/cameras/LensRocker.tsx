@@ -51,6 +51,10 @@ function RockerHalf({
       });
   }, [axis, cameraId, direction, disabled, highlightOpacity, manual, playHaptic, side]);
 
+  function stepLens(): void {
+    if (!disabled) manual.step(cameraId, { axis, direction });
+  }
+
   const highlightStyle = useAnimatedStyle(() => ({ opacity: highlightOpacity.get() }));
 
   return (
@@ -60,8 +64,10 @@ function RockerHalf({
         role="button"
         aria-label={t(`cameras.${axis}.${side}`)}
         aria-disabled={disabled}
-        accessibilityActions={[{ name: "activate" }]}
-        onAccessibilityAction={() => !disabled && manual.step(cameraId, { axis, direction })}
+        // TalkBack's double tap is the "activate" action; VoiceOver's is onAccessibilityTap.
+        accessibilityActions={[{ name: "activate", label: t(`cameras.${axis}.${side}`) }]}
+        onAccessibilityAction={stepLens}
+        onAccessibilityTap={stepLens}
         style={[styles.half, direction === 1 && styles.trailingHalf]}
       >
         <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor }, highlightStyle]} />

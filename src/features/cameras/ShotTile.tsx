@@ -64,8 +64,6 @@ export const ShotTile = memo(function ShotTile(props: ShotTileProps): ReactNode 
         color={isActive ? "accent" : restingColor}
         isBold={label !== null}
         numberOfLines={label?.includes(" ") ? 2 : 1}
-        adjustsFontSizeToFit
-        minimumFontScale={0.75}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {title}

@@ -8,6 +8,7 @@ import { useVenueSession } from "../../app/providers/sessionContext";
 import { GAP } from "../../app/theme";
 import { Button } from "../../components/Button";
 import { Callout } from "../../components/Callout";
+import { CoveredContent } from "../../components/CoveredContent";
 import { FieldErrorText } from "../../components/form/FieldErrorText";
 import { FormSection } from "../../components/form/FormSection";
 import { TextField } from "../../components/form/TextField";
@@ -94,7 +95,7 @@ export function CueForm({ title, cue, siblingNames }: CueFormProps): ReactNode {
 
   return (
     <FormProvider {...editor.form}>
-      <View aria-hidden={valueRow !== null} style={styles.fill}>
+      <CoveredContent isCovered={valueRow !== null}>
         <SheetLayout
           title={title}
           leading={<HeaderTextButton title={t("common.cancel")} onPress={() => navigation.goBack()} />}
@@ -120,7 +121,7 @@ export function CueForm({ title, cue, siblingNames }: CueFormProps): ReactNode {
             footer={footer}
           />
         </SheetLayout>
-      </View>
+      </CoveredContent>
       {valueRow && (
         <StepValuePanel
           initialStep={valueRow.step}
@@ -133,7 +134,6 @@ export function CueForm({ title, cue, siblingNames }: CueFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   header: { gap: GAP.lg, paddingBottom: GAP.md },
   footer: { gap: GAP.xl },
 });

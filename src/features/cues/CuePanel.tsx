@@ -7,6 +7,7 @@ import { GAP } from "../../app/theme";
 import { AppText } from "../../components/AppText";
 import { BottomPanel } from "../../components/BottomPanel";
 import { Button } from "../../components/Button";
+import { CoveredContent } from "../../components/CoveredContent";
 import { IconButton } from "../../components/IconButton";
 import { IconWell } from "../../components/IconWell";
 import { ProgressStep } from "../../components/ProgressStep";
@@ -103,9 +104,7 @@ export function CuePanelHost({ children }: { children: ReactNode }): ReactNode {
   useFocusEffect(useCallback(() => closePanel, [closePanel]));
   return (
     <View style={styles.fill}>
-      <View aria-hidden={panel !== null} style={styles.fill}>
-        {children}
-      </View>
+      <CoveredContent isCovered={panel !== null}>{children}</CoveredContent>
       {panel && (
         <BottomPanel onDismiss={closePanel} footer={panel.type === "run" && <CancelRunButton />}>
           {panel.type === "run" ? <RunProgress /> : <CueSteps cueId={panel.cueId} />}
