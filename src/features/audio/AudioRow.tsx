@@ -52,7 +52,7 @@ export const AudioRow = memo(function AudioRow({ inputName, width }: AudioRowPro
         >
           <InputMeter inputName={inputName}>
             <View style={styles.title}>
-              <AppText isBold numberOfLines={1} style={styles.name}>
+              <AppText isBold numberOfLines={isCompact ? 2 : 1} style={styles.name}>
                 {inputName}
               </AppText>
               {!isCompact && <InputStatus inputName={inputName} filterText={filterText} />}

@@ -25,7 +25,7 @@ const VIEWABILITY = { itemVisiblePercentThreshold: 1 };
 
 function getColumnCount(gridWidth: number, window: ScaledSize): number {
   const isTablet = Math.min(window.width, window.height) >= TALL_LAYOUT_MIN_HEIGHT;
-  const minTileWidth = isTablet || window.fontScale > COMPACT_FONT_SCALE ? 150 : 100;
+  const minTileWidth = isTablet || window.fontScale > COMPACT_FONT_SCALE ? 150 : 88;
   return Math.max(2, Math.floor((gridWidth + TILE_GAP) / (minTileWidth + TILE_GAP)));
 }
 

@@ -86,7 +86,7 @@ export const en = {
   deleteTitle: "Delete {{name}}?",
   deleteMessage: "Its preset names and your positions are deleted. The presets stay in the camera.",
   notResponding: "Camera not responding",
-  refused: "The camera could not do that. Try again in a moment.",
+  refused: "Camera not responding to that command. Try again in a moment.",
   missing: "That camera or position no longer exists.",
   portBusyTitle: "Another app is using the camera port",
   portBusyMessage:
@@ -191,7 +191,7 @@ export const es: typeof en = {
   deleteMessage:
     "Se eliminan los nombres de sus memorias y tus posiciones. Las memorias siguen en la cámara.",
   notResponding: "La cámara no responde",
-  refused: "La cámara no pudo hacerlo. Inténtalo de nuevo en un momento.",
+  refused: "La cámara no responde a esa orden. Inténtalo de nuevo en un momento.",
   missing: "Esa cámara o posición ya no existe.",
   portBusyTitle: "Otra app usa el puerto de las cámaras",
   portBusyMessage:

@@ -40,7 +40,8 @@ export const en = {
     },
     unrecognized: {
       title: "Unexpected answer",
-      message: "{{address}} does not answer as OpenLP 3 or ProPresenter 7.9.2 and later do. Check the port.",
+      message:
+        "{{address}} does not answer as OpenLP 3 or ProPresenter 7.9.2 and later do. Check the port. If it is right, the live item may be too large.",
     },
     updatesBlocked: {
       title: "Live updates are blocked",
@@ -118,7 +119,7 @@ export const es: typeof en = {
     unrecognized: {
       title: "Respuesta inesperada",
       message:
-        "{{address}} no responde como OpenLP 3 ni como ProPresenter 7.9.2 o posterior. Revisa el puerto.",
+        "{{address}} no responde como OpenLP 3 ni como ProPresenter 7.9.2 o posterior. Revisa el puerto. Si es correcto, el elemento en vivo puede ser demasiado grande.",
     },
     updatesBlocked: {
       title: "Actualizaciones bloqueadas",
