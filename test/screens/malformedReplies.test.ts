@@ -17,7 +17,7 @@ test("a malformed camera position shows a message and is not saved", async () =>
 
   await press("Save");
 
-  expect(await screen.findByText(/^The camera could not do that/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Camera not responding to that command/)).toBeOnTheScreen();
   expect(await listCameras(device.database, profileId)).toMatchObject([{ positions: [] }]);
 });
 
