@@ -6,7 +6,7 @@ import { ViscaTimeoutError } from "../../protocols/visca/errors";
 import { createViscaNetwork } from "../../protocols/visca/network";
 import type { FocusMode, ViscaTarget } from "../../protocols/visca/types";
 import { ignoreFailure } from "../../shared/async";
-import type { Transaction } from "../../shared/database/database";
+import { createQueryWriter } from "../../shared/database/queryWriter";
 import { createClientPool } from "./clientPool";
 import { CameraTargetMissingError, getCameraFailureKey } from "./errors";
 import { createManualControl, type ManualControl } from "./manualControl";
@@ -50,6 +50,7 @@ export function createCameraController(scope: SessionScope): CameraController {
   const { services, profileId, obs } = scope;
   const { database, queryClient } = services;
   const queryKey = storage.getCamerasQueryKey(profileId);
+  const commitChange = createQueryWriter(services, queryKey);
   const store = createStore<CameraState>(() => ({
     selectedCameraId: null,
     activeShots: {},
@@ -83,14 +84,6 @@ export function createCameraController(scope: SessionScope): CameraController {
       (await storage.listCameras(database, profileId)).find(({ id }) => id === cameraId);
     if (!camera || isDisposed) throw new CameraTargetMissingError(`The open venue has no camera ${cameraId}`);
     return command(pool.getClient(camera), camera);
-  }
-
-  async function commitChange<Result>(write: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    try {
-      return await database.transact(write);
-    } finally {
-      await queryClient.invalidateQueries({ queryKey });
-    }
   }
 
   function setActiveShot(cameraId: string, shot?: CameraState["activeShots"][string]): void {

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand";
 import type { SessionScope, VenueDevices } from "../../app/venueSession";
 import { ignoreFailure } from "../../shared/async";
-import type { Transaction } from "../../shared/database/database";
+import { createQueryWriter } from "../../shared/database/queryWriter";
 import { listCameras } from "../cameras/storage";
 import { listProjectors } from "../projectors/storage";
 import { describeStep } from "./descriptions";
@@ -34,18 +34,11 @@ export function createCueController(scope: SessionScope, devices: VenueDevices):
   const { profileId, services } = scope;
   const { database, queryClient, deviceStatus, i18n } = services;
   const queryKey = storage.getCuesQueryKey(profileId);
+  const commitChange = createQueryWriter(services, queryKey);
   const store = createStore<CueState>(() => ({ run: null, panel: null }));
   let latestExecution: CueExecution | null = null;
   let latestStartMs = 0;
   let isDisposed = false;
-
-  async function commitChange<Result>(write: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    try {
-      return await database.transact(write);
-    } finally {
-      await queryClient.invalidateQueries({ queryKey });
-    }
-  }
 
   async function reportStepFailure(cue: Cue, step: CueStep): Promise<void> {
     const cameras = await listCameras(database, profileId);
