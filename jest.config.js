@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 function createProject(displayName, operatingSystem, directories) {
   return {
     displayName,
@@ -13,6 +15,9 @@ const appDirectories = ["acceptance", "app", "components", "platform", "screens"
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  // Jest keeps over 100 MB of each finished React Native test file, so a worker is replaced before it fills up.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     createProject("ios", "ios", appDirectories),
     createProject("android", "android", appDirectories),
