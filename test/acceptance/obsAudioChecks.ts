@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { addVenue, openVenue, press, waitUntilGone } from "../support/app";
+import { addVenue, openVenue, press, waitForRemoval } from "../support/app";
 import {
   addAudioInputs,
   createAudioInput,
@@ -36,7 +36,7 @@ export function defineObsAudioChecks(startObs) {
     await press("Edit visibility");
     await press("Desktop Audio", "checkbox");
     await press("Done");
-    await waitUntilGone("Desktop Audio");
+    await waitForRemoval("Desktop Audio");
     expect(screen.getByText("Pulpit Mic")).toBeOnTheScreen();
 
     await press("Venues");

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo, BackHandler, TextInput } from "react-native";
-import { addVenue, launchApp, longPress, openVenue, press, typeText, waitUntilGone } from "../support/app";
+import { addVenue, launchApp, longPress, openVenue, press, typeText, waitForRemoval } from "../support/app";
 import { createTestDevice } from "../support/testDevice";
 
 const backListeners = [];
@@ -35,7 +35,7 @@ describe("the system back button", () => {
 
     pressSystemBack();
 
-    await waitUntilGone("Duplicate");
+    await waitForRemoval("Duplicate");
     expect(screen.getByRole("button", { name: /^Main Hall/ })).toBeOnTheScreen();
   });
 

@@ -75,7 +75,7 @@ async function visitEveryTab(session) {
 }
 
 /** Gives each scene and input a name that was never used, and adds and removes one more input. */
-async function renameEverything({ computer: { obs }, session }, suffix: string) {
+async function renameAllSources({ computer: { obs }, session }, suffix: string) {
   const { sceneNames, inputs } = getPhoneView(session);
   const replaceSuffix = (name: string) => `${name.split(" ")[0]} ${suffix}`;
   for (const sceneName of sceneNames)
@@ -107,7 +107,7 @@ async function interruptEveryLink({ devices, phone, session }) {
 async function runCycle(service, cycleIndex: number) {
   const endMs = Date.now() + CYCLE_MS;
   service.phone.link.silenceSockets();
-  await renameEverything(service, String(cycleIndex));
+  await renameAllSources(service, String(cycleIndex));
   await interruptEveryLink(service);
   await visitEveryTab(service.session);
   await advanceTime(endMs - Date.now());

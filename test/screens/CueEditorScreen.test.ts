@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { writeCamera } from "../../src/features/cameras/storage";
 import { listCues } from "../../src/features/cues/storage";
 import { saveProjector } from "../../src/features/projectors/storage";
-import { openVenue, press, typeText, waitUntilGone } from "../support/app";
+import { openVenue, press, typeText, waitForRemoval } from "../support/app";
 import { addAudioInputs } from "../support/audio";
 import { buildSceneStep, createCueSeed, LONG_WAIT } from "../support/cues";
 import { backgroundAndResume, enterPin, expectKeypadUntilPin, openLockedVenue } from "../support/lock";
@@ -115,7 +115,7 @@ test("a step can be removed", async () => {
   const { expectSavedCues } = await openEditor([WIDE, SERMON]);
 
   await pressInOrder(["Switch to Wide", "Remove step"]);
-  await waitUntilGone("Switch to Wide");
+  await waitForRemoval("Switch to Wide");
   await press("Save");
 
   await expectSavedCues([{ steps: [SERMON] }, {}]);

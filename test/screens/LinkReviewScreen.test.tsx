@@ -2,7 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 import App from "../../App";
 import { getProfileWithSecrets, listProfiles } from "../../src/features/profiles/storage";
 import { listProjectorsWithPasswords } from "../../src/features/projectors/storage";
-import { launchApp, openVenue, press, typeText, waitUntilGone } from "../support/app";
+import { launchApp, openVenue, press, typeText, waitForRemoval } from "../support/app";
 import { registerCleanup } from "../support/cleanup";
 import { chooseVenueAction, KEYPAD_TITLE, launchWithLockedVenue } from "../support/lock";
 import { buildSharedVenue, buildVenueLink } from "../support/sharedVenue";
@@ -51,7 +51,7 @@ test("the import stores the passwords and the PIN that it asked for", async () =
   await typeText("Lock PIN", "1357");
   await typeText("Repeat PIN", "1357");
   await press("Add");
-  await waitUntilGone("Review link");
+  await waitForRemoval("Review link");
 
   const [{ id }] = await listProfiles(device.database);
   const projectors = await listProjectorsWithPasswords(device.database, id);
@@ -130,7 +130,7 @@ test("a link over an editor keeps what was typed there", async () => {
   device.openLink(OBS_LINK);
   await screen.findByText("Filled in from OBS");
   await press("Cancel");
-  await waitUntilGone("Review link");
+  await waitForRemoval("Review link");
 
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Chapel");
 });

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { openVenue, press, waitUntilGone } from "../support/app";
+import { openVenue, press, waitForRemoval } from "../support/app";
 import { findOutputCard, findProgramBar } from "../support/outputScreen";
 import { startOutputAtComputer } from "../support/streamingObs";
 import { getRequests, startTestObs } from "../support/testObs";
@@ -21,7 +21,7 @@ describe("Output tab", () => {
     await press("Start stream");
     await press("Cancel");
 
-    await waitUntilGone("Start the stream?");
+    await waitForRemoval("Start the stream?");
     expect(getRequests(obs, "StartStream")).toEqual([]);
   });
 
@@ -32,7 +32,7 @@ describe("Output tab", () => {
 
     await obs.execute("StartStream");
 
-    await waitUntilGone("Start the stream?");
+    await waitForRemoval("Start the stream?");
     expect(getRequests(obs, "StartStream")).toEqual([]);
   });
 

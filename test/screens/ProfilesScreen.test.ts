@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { getProfileWithSecrets, listProfiles, saveProfile } from "../../src/features/profiles/storage";
-import { launchApp, longPress, press, typeText, waitUntilGone } from "../support/app";
+import { launchApp, longPress, press, typeText, waitForRemoval } from "../support/app";
 import { buildProfile } from "../support/builders";
 import { createTestDevice } from "../support/testDevice";
 
@@ -90,7 +90,7 @@ describe("venue editor", () => {
 
     await press("Cancel");
     await press("Discard");
-    await waitUntilGone("New venue");
+    await waitForRemoval("New venue");
   });
 
   test("a failed save shows a toast, keeps the fields and changes nothing", async () => {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { findLiveSlide, openSlides } from "../acceptance/openLpChecks";
-import { openVenue, press, waitUntilGone } from "../support/app";
+import { openVenue, press, waitForRemoval } from "../support/app";
 import { OPENLP_PASSWORD, startTestOpenLp, startTestProPresenter } from "../support/testSlides";
 import { waitUntil } from "../support/waitUntil";
 
@@ -65,7 +65,7 @@ test("a refused Blank shows a toast and reverts", async () => {
   await press("Blank");
 
   expect(await screen.findByText("The slide program refused that.")).toBeOnTheScreen();
-  await waitUntilGone("Unblank");
+  await waitForRemoval("Unblank");
 });
 
 test("slides work while OBS is away", async () => {

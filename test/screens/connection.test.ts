@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { addVenue, launchApp, openVenue, press, typeText, waitUntilGone } from "../support/app";
+import { addVenue, launchApp, openVenue, press, typeText, waitForRemoval } from "../support/app";
 import { createTestDevice } from "../support/testDevice";
 import { OBS_PASSWORD, startTestObs } from "../support/testObs";
 import { waitUntil } from "../support/waitUntil";
@@ -85,7 +85,7 @@ describe("local-network permission", () => {
     device.setLocalNetworkPermission(true);
     device.setLifecycle("active");
 
-    await waitUntilGone("Allow access to the local network");
+    await waitForRemoval("Allow access to the local network");
     expect(screen.getByRole("button", { name: /^Main Hall/ })).toBeOnTheScreen();
   });
 });

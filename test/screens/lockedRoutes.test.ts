@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { listProfiles, saveProfile } from "../../src/features/profiles/storage";
-import { addVenue, launchApp, openVenue, press, waitUntilGone } from "../support/app";
+import { addVenue, launchApp, openVenue, press, waitForRemoval } from "../support/app";
 import { buildProfile } from "../support/builders";
 import {
   backgroundAndResume,
@@ -106,7 +106,7 @@ describe("guarded actions", () => {
     await chooseVenueAction("Duplicate");
     await screen.findByText(KEYPAD_TITLE);
     await press("Cancel");
-    await waitUntilGone(KEYPAD_TITLE);
+    await waitForRemoval(KEYPAD_TITLE);
 
     expect(await listProfiles(device.database)).toHaveLength(1);
   });
@@ -116,7 +116,7 @@ describe("guarded actions", () => {
     await chooseVenueAction("Duplicate");
     await screen.findByText(KEYPAD_TITLE);
     await backgroundAndResume(device);
-    await waitUntilGone(KEYPAD_TITLE);
+    await waitForRemoval(KEYPAD_TITLE);
 
     expect(await listProfiles(device.database)).toHaveLength(1);
   });
@@ -153,7 +153,7 @@ describe("guarded actions", () => {
     await press("Delete everything");
     await screen.findByText("The setup of Chapel is locked.");
     await press("Cancel");
-    await waitUntilGone(KEYPAD_TITLE);
+    await waitForRemoval(KEYPAD_TITLE);
 
     expect(await listProfiles(device.database)).toHaveLength(2);
   });

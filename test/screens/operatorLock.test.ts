@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { getProfile } from "../../src/features/profiles/storage";
-import { launchApp, openVenue, press, typeText, waitUntilGone } from "../support/app";
+import { launchApp, openVenue, press, typeText, waitForRemoval } from "../support/app";
 import { registerCleanup } from "../support/cleanup";
 import {
   backgroundAndResume,
@@ -171,7 +171,7 @@ describe("setting the PIN", () => {
     await openUnlockedSettings();
     await press("Remove PIN");
     await press("Remove");
-    await waitUntilGone("Remove PIN");
+    await waitForRemoval("Remove PIN");
     await press("Control", "tab");
     await press("Settings", "tab");
 

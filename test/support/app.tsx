@@ -27,7 +27,7 @@ export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export async function waitUntilGone(text: string | RegExp) {
+export async function waitForRemoval(text: string | RegExp) {
   await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 

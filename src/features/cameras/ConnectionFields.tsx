@@ -12,7 +12,7 @@ import { ToggleRow } from "../../components/ListRow";
 import { RowGroup } from "../../components/RowGroup";
 import { DEFAULT_PORTS, TRANSPORTS, type Transport, type ViscaTarget } from "../../protocols/visca/types";
 import { parseAddress } from "../../shared/validation/address";
-import { getUsualFirstPresetNumber, parseCameraAddress, type CameraFields } from "./form";
+import { getDefaultFirstPresetNumber, parseCameraAddress, type CameraFields } from "./form";
 import { ReplyPortWarning } from "./ReplyPortWarning";
 
 const AS_EDIT = { shouldDirty: true };
@@ -31,8 +31,8 @@ export function ConnectionFields({ isNewCamera }: { isNewCamera: boolean }): Rea
 
   function changeTransport(nextTransport: Transport): void {
     // Values that merely follow the previous transport follow the next one. Stored presets keep their numbers.
-    if (isNewCamera && getValues("firstPresetNumber") === getUsualFirstPresetNumber(transport)) {
-      setValue("firstPresetNumber", getUsualFirstPresetNumber(nextTransport), AS_EDIT);
+    if (isNewCamera && getValues("firstPresetNumber") === getDefaultFirstPresetNumber(transport)) {
+      setValue("firstPresetNumber", getDefaultFirstPresetNumber(nextTransport), AS_EDIT);
     }
     if (getValues("port") === String(DEFAULT_PORTS[transport])) setValue("port", "", AS_EDIT);
     setValue("transport", nextTransport, AS_EDIT);

@@ -153,9 +153,9 @@ export function createCameraController(scope: SessionScope): CameraController {
     },
     testCamera: (cameraId) => runCommand(cameraId, (client) => client.ping()),
     async detectTransport(target, signal) {
-      const winner = await detectTransport(target, network.createLink, signal);
-      store.setState({ isReplyPortBusy: !winner && network.isReplyPortBusy() });
-      return winner;
+      const detectedTarget = await detectTransport(target, network.createLink, signal);
+      store.setState({ isReplyPortBusy: !detectedTarget && network.isReplyPortBusy() });
+      return detectedTarget;
     },
     readFocusMode: (cameraId) => runCommand(cameraId, (client) => client.readFocusMode()),
     setFocusMode: (cameraId, mode) => runCommand(cameraId, (client) => client.setFocusMode(mode)),

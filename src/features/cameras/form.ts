@@ -21,7 +21,7 @@ export type CameraFields = Omit<CameraInput, "host" | "port" | "address"> &
   AddressFields & { address: string };
 
 /** Sony's preset 1 is number 0; most cameras with a raw transport count from 1. */
-export function getUsualFirstPresetNumber(transport: Transport): 0 | 1 {
+export function getDefaultFirstPresetNumber(transport: Transport): 0 | 1 {
   return transport === "sonyUdp" ? 0 : 1;
 }
 
@@ -33,7 +33,7 @@ export function toCameraFields(camera: Partial<CameraInput> = {}): CameraFields 
     port: camera.port?.toString() ?? "",
     address: String(camera.address ?? 1),
     transport,
-    firstPresetNumber: camera.firstPresetNumber ?? getUsualFirstPresetNumber(transport),
+    firstPresetNumber: camera.firstPresetNumber ?? getDefaultFirstPresetNumber(transport),
     isPanInverted: camera.isPanInverted ?? false,
     isTiltInverted: camera.isTiltInverted ?? false,
     sourceName: camera.sourceName ?? null,

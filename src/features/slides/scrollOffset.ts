@@ -14,6 +14,6 @@ export function getRevealOffset(viewport: Span, live: Span, following: Span | un
   const last = following ?? live;
   const bottom = last.top + last.height;
   if (live.top >= viewport.top && bottom <= viewport.top + viewport.height) return null;
-  const spareHeight = Math.max(0, viewport.height - (bottom - live.top));
-  return Math.max(0, live.top - spareHeight * SPACE_ABOVE_RATIO);
+  const remainingHeight = Math.max(0, viewport.height - (bottom - live.top));
+  return Math.max(0, live.top - remainingHeight * SPACE_ABOVE_RATIO);
 }

@@ -76,7 +76,7 @@ export const es: typeof en = {
     kicked: "Alguien cerró esta conexión desde el equipo. Consúltalo antes de reintentar.",
   },
   leaveTitle: "¿Salir de esta sede?",
-  leaveMessage: "La transmisión y la grabación continúan.",
+  leaveMessage: "La emisión y la grabación continúan.",
   leave: "Salir",
   editProfile: "Editar perfil",
   continueWithoutObs: "Continuar sin OBS",

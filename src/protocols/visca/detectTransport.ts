@@ -7,12 +7,12 @@ async function findAnsweringTarget(
   createLink: LinkFactory,
 ): Promise<ViscaTarget | null> {
   const probes = candidates.map((target) => ({ target, client: createViscaClient(target, createLink) }));
-  const winner = await new Promise<ViscaTarget | null>((resolve) => {
+  const detectedTarget = await new Promise<ViscaTarget | null>((resolve) => {
     const pings = probes.map(({ target, client }) => client.ping().then(() => resolve(target)));
     void Promise.allSettled(pings).then(() => resolve(null));
   });
   probes.forEach(({ client }) => client.close());
-  return winner;
+  return detectedTarget;
 }
 
 /**
@@ -25,18 +25,18 @@ export async function detectTransport(
   signal?: AbortSignal,
 ): Promise<ViscaTarget | null> {
   const onSamePort = TRANSPORTS.map((transport) => ({ ...target, transport }));
-  const onUsualPorts = onSamePort.map((other) => ({ ...other, port: DEFAULT_PORTS[other.transport] }));
+  const onDefaultPorts = onSamePort.map((other) => ({ ...other, port: DEFAULT_PORTS[other.transport] }));
   const rounds = [
     [target],
     onSamePort.filter(({ transport }) => transport !== target.transport),
-    onUsualPorts.filter(({ port }) => port !== target.port),
+    onDefaultPorts.filter(({ port }) => port !== target.port),
   ];
   // This idle link keeps the shared UDP socket bound between rounds; rebinding at once could fail.
   const idleLink = createLink({ ...target, transport: "rawUdp" }, () => {});
   try {
     for (const candidates of rounds) {
-      const winner = await findAnsweringTarget(candidates, createLink);
-      if (winner || signal?.aborted) return winner;
+      const detectedTarget = await findAnsweringTarget(candidates, createLink);
+      if (detectedTarget || signal?.aborted) return detectedTarget;
     }
     return null;
   } finally {

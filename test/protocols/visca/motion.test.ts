@@ -100,7 +100,7 @@ describe.each(TRANSPORTS)("over %s", (transport) => {
       replyDelayMs: fc.integer({ min: 1, max: 400 }),
       replyStyle: fc.constantFrom("separate", "combined", "ackOnly", "completionOnly"),
     });
-    let runawayCount = 0;
+    let unstoppedCount = 0;
 
     for (const gesture of fc.sample(gestureArbitrary, { seed: 1259, numRuns: 1000 })) {
       let stopIndex = 0;
@@ -118,10 +118,10 @@ describe.each(TRANSPORTS)("over %s", (transport) => {
       expect(camera.isMoving()).toBe(true);
       client.stopAll();
       await vi.advanceTimersByTimeAsync(1000);
-      if (camera.isMoving()) runawayCount += 1;
+      if (camera.isMoving()) unstoppedCount += 1;
     }
 
-    expect(runawayCount).toBe(0);
+    expect(unstoppedCount).toBe(0);
   }, 60_000);
 });
 
