@@ -1,8 +1,6 @@
-import type { Sockets } from "../../platform/sockets";
 import { formatAddress } from "../../shared/validation/address";
 import { listCameras } from "../cameras/storage";
 import { listProjectors } from "../projectors/storage";
-import { probeSlideServer } from "../slides/probe";
 import { getSlideServer } from "../slides/state";
 import { describeProjectorResult, describeSlideResult } from "./results";
 import type { CheckGroup, CheckResult } from "./state";
@@ -50,29 +48,12 @@ export function checkProjectors(context: CheckContext): Promise<void> {
   });
 }
 
-/** Returns `sockets` with HTTP requests that `signal` aborts too. Hermes has no `AbortSignal.any`. */
-function linkHttpToSignal(sockets: Sockets, signal: AbortSignal): Sockets {
-  return {
-    ...sockets,
-    async sendHttpRequest(request) {
-      if (signal.aborted) throw new Error(`${request.url} was requested after the abort`);
-      const abortController = new AbortController();
-      for (const source of [signal, request.signal]) {
-        source.addEventListener("abort", () => abortController.abort());
-      }
-      return sockets.sendHttpRequest({ ...request, signal: abortController.signal });
-    },
-  };
-}
-
 export async function checkSlides(context: CheckContext): Promise<void> {
   const { session, services, signal, raceWithAbort, startRow } = context;
   const { t } = services.i18n;
   const server = getSlideServer(session.profile.getState());
   if (!server) return;
   const setResult = startRow({ group: "slides", id: "server", title: t("check.slides.title") });
-  const probe = await raceWithAbort(
-    probeSlideServer(linkHttpToSignal(services.platform.sockets, signal), server),
-  );
+  const probe = await raceWithAbort(session.slides.probeServer(signal));
   setResult(describeSlideResult(t, probe, formatAddress(server)));
 }

@@ -27,7 +27,7 @@ export interface SlideController {
   showSlide(index: number): Promise<void>;
   showItem(itemId: string): Promise<void>;
   setBlank(isBlank: boolean): Promise<void>;
-  probeServer(): Promise<SlideProbeResult>;
+  probeServer(signal?: AbortSignal): Promise<SlideProbeResult>;
 }
 
 export function createSlideController(scope: SessionScope): SlideController {
@@ -87,7 +87,7 @@ export function createSlideController(scope: SessionScope): SlideController {
     showSlide: (index) => moveToSlide(index, (client) => client.showSlide(index)),
     showItem: (itemId) => sendCommand((client) => client.showItem(itemId)),
     setBlank: blankControl.set,
-    probeServer: () =>
-      probeSlideServer(scope.services.platform.sockets, getSlideServer(scope.profile.getState())),
+    probeServer: (signal) =>
+      probeSlideServer(scope.services.platform.sockets, getSlideServer(scope.profile.getState()), signal),
   };
 }
