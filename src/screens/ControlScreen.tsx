@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { GAP, TALL_LAYOUT_MIN_HEIGHT } from "../app/theme";
+import { GAP } from "../app/theme";
 import { SectionHeading } from "../components/SectionHeading";
+import { useIsLowLayout } from "../components/useIsLowLayout";
 import { useIsWideLayout } from "../components/useIsWideLayout";
 import { AudioMixer } from "../features/audio/AudioMixer";
 import { useLeaveConfirmation } from "../features/connection/useLeaveConfirmation";
@@ -115,12 +116,9 @@ function TabletLayout({ isPortrait }: { isPortrait: boolean }): ReactNode {
 
 function ControlContent(): ReactNode {
   const { width, height } = useWindowDimensions();
+  const isLow = useIsLowLayout();
   if (!useIsWideLayout()) return <PhoneLayout />;
-  return height < TALL_LAYOUT_MIN_HEIGHT ? (
-    <LandscapePhoneLayout />
-  ) : (
-    <TabletLayout isPortrait={height > width} />
-  );
+  return isLow ? <LandscapePhoneLayout /> : <TabletLayout isPortrait={height > width} />;
 }
 
 export function ControlScreen(): ReactNode {

@@ -23,8 +23,8 @@ interface EditorSheetProps<Fields extends FieldValues, Value> {
   children: ReactNode;
 }
 
-/** A form sheet with Cancel on the left and Save on the right. */
-export function EditorSheet<Fields extends FieldValues, Value>({
+/** A form sheet with Cancel on the left and Save on the right, for content that scrolls by itself. */
+export function EditorFrame<Fields extends FieldValues, Value>({
   title,
   editor,
   saveTitle,
@@ -44,10 +44,20 @@ export function EditorSheet<Fields extends FieldValues, Value>({
         />
       }
     >
-      <ScrollContent>
-        <FormProvider {...editor.form}>{children}</FormProvider>
-      </ScrollContent>
+      <FormProvider {...editor.form}>{children}</FormProvider>
     </SheetLayout>
+  );
+}
+
+/** An `EditorFrame` around one scrolling column of fields. */
+export function EditorSheet<Fields extends FieldValues, Value>({
+  children,
+  ...props
+}: EditorSheetProps<Fields, Value>): ReactNode {
+  return (
+    <EditorFrame {...props}>
+      <ScrollContent>{children}</ScrollContent>
+    </EditorFrame>
   );
 }
 

@@ -1,6 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../app/providers/servicesContext";
@@ -9,13 +7,12 @@ import { GAP } from "../../app/theme";
 import { Button } from "../../components/Button";
 import { Callout } from "../../components/Callout";
 import { CoveredContent } from "../../components/CoveredContent";
+import { EditorFrame } from "../../components/form/EditorSheet";
 import { FieldErrorText } from "../../components/form/FieldErrorText";
 import { FormSection } from "../../components/form/FormSection";
 import { TextField } from "../../components/form/TextField";
 import { useEditorForm } from "../../components/form/useEditorForm";
-import { HeaderTextButton } from "../../components/HeaderBar";
 import { ReorderableList } from "../../components/ReorderableList";
-import { SheetLayout } from "../../components/SheetLayout";
 import { CueIconField } from "./CueIconField";
 import { describeMissingTarget, describeStep } from "./descriptions";
 import { parseCueFields, toCueFields } from "./form";
@@ -33,10 +30,8 @@ interface CueFormProps {
   siblingNames: readonly string[];
 }
 
-/** The list of steps is the sheet's scroll view, so this form cannot use `EditorSheet`, which has its own. */
 export function CueForm({ title, cue, siblingNames }: CueFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { dialogs, reportFailure } = useServices();
   const { cues } = useVenueSession();
   const targets = useCueTargets();
@@ -94,20 +89,9 @@ export function CueForm({ title, cue, siblingNames }: CueFormProps): ReactNode {
   );
 
   return (
-    <FormProvider {...editor.form}>
+    <>
       <CoveredContent isCovered={valueRow !== null}>
-        <SheetLayout
-          title={title}
-          leading={<HeaderTextButton title={t("common.cancel")} onPress={() => navigation.goBack()} />}
-          trailing={
-            <HeaderTextButton
-              title={t("common.save")}
-              isBold
-              disabled={editor.isSaving}
-              onPress={editor.submit}
-            />
-          }
-        >
+        <EditorFrame title={title} editor={editor}>
           <ReorderableList
             items={rows}
             describeItem={({ step }) => ({
@@ -120,7 +104,7 @@ export function CueForm({ title, cue, siblingNames }: CueFormProps): ReactNode {
             header={header}
             footer={footer}
           />
-        </SheetLayout>
+        </EditorFrame>
       </CoveredContent>
       {valueRow && (
         <StepValuePanel
@@ -129,7 +113,7 @@ export function CueForm({ title, cue, siblingNames }: CueFormProps): ReactNode {
           onCancel={stepEditor.closeValuePanel}
         />
       )}
-    </FormProvider>
+    </>
   );
 }
 
