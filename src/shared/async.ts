@@ -1,5 +1,15 @@
-export function delay(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
+/** Resolves after `durationMs`, or as soon as `signal` aborts, in which case no timer is left behind. */
+export function delay(durationMs: number, signal?: AbortSignal): Promise<void> {
+  if (signal?.aborted) return Promise.resolve();
+  return new Promise((resolve) => {
+    const timer = setTimeout(finishDelay, durationMs);
+    function finishDelay(): void {
+      clearTimeout(timer);
+      signal?.removeEventListener("abort", finishDelay);
+      resolve();
+    }
+    signal?.addEventListener("abort", finishDelay);
+  });
 }
 
 /** For background reads whose failure needs no report, because a later read or a reconnect replaces them. */

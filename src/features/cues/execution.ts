@@ -1,5 +1,5 @@
 import type { VenueDevices } from "../../app/venueSession";
-import { delayUntilAborted } from "../../shared/delayUntilAborted";
+import { delay } from "../../shared/async";
 import { sendStepCommand } from "./commands";
 import { applyRename, type Rename } from "./renames";
 import { scheduleSteps } from "./scheduler";
@@ -40,7 +40,7 @@ export function createCueExecution(
     setRun(applyStepChange(run, stepIndex, { status: "running" }));
     try {
       if (step.type === "wait") {
-        await delayUntilAborted(step.durationMs, signal);
+        await delay(step.durationMs, signal);
         if (signal.aborted) return;
       } else {
         await sendStepCommand(devices, step);

@@ -1,4 +1,4 @@
-import { delayUntilAborted } from "../../shared/delayUntilAborted";
+import { delay } from "../../shared/async";
 import { getDeviceKey } from "./commands";
 import type { CueStep } from "./types";
 
@@ -8,7 +8,7 @@ export const MAX_BLOCKING_MS = 750;
 function waitForCompletion(completion: Promise<void>, timeoutMs: number): Promise<void> {
   const timeout = new AbortController();
   void completion.then(() => timeout.abort());
-  return delayUntilAborted(timeoutMs, timeout.signal);
+  return delay(timeoutMs, timeout.signal);
 }
 
 /**

@@ -2,8 +2,7 @@ import type { SessionScope } from "../../app/venueSession";
 import { createPjlinkClient, type PjlinkHealth } from "../../protocols/pjlink/client";
 import type { PjlinkTarget } from "../../protocols/pjlink/commandChannel";
 import { hasPjlinkReason } from "../../protocols/pjlink/errors";
-import { ignoreFailure } from "../../shared/async";
-import { delayUntilAborted } from "../../shared/delayUntilAborted";
+import { delay, ignoreFailure } from "../../shared/async";
 import { createOptimisticControl } from "../../shared/optimisticControl";
 import { getDeviceKey, getHealthQuery, getStatusQuery } from "./queries";
 import {
@@ -100,7 +99,7 @@ export function createProjectorDevice(
   ): Promise<void> {
     const hasFailed = Boolean(getCachedStatus()?.failure);
     // Commands that are issued together to working projectors connect first; see orderForPolling.
-    if (hasFailed) await delayUntilAborted(0, lifetime.signal);
+    if (hasFailed) await delay(0, lifetime.signal);
     const status = await readStatus(hasFailed ? 0 : MAX_STATUS_AGE_MS);
     if (status.failure && !isControllable(status)) throw new ProjectorError(status.failure);
     refuseTransition(status);
@@ -146,7 +145,7 @@ export function createProjectorDevice(
         const status = await readStatus();
         if (selectValue(status) === expectedValue || !isControllable(status)) return;
         // OK means accepted; the reported state can follow a moment later.
-        await delayUntilAborted(READ_BACK_RETRY_DELAY_MS, lifetime.signal);
+        await delay(READ_BACK_RETRY_DELAY_MS, lifetime.signal);
         await readStatus();
       },
     }).set;

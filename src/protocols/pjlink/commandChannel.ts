@@ -1,6 +1,6 @@
 import type { Endpoint } from "../../platform/sockets";
 import type { DevicePlatform } from "../../platform/types";
-import { delayUntilAborted } from "../../shared/delayUntilAborted";
+import { delay } from "../../shared/async";
 import { createMd5Prefix, createSha256Prefix, SHA256_REQUEST } from "./authentication";
 import { hasPjlinkReason, PjlinkError } from "./errors";
 import { openLineConnection, type LineConnection } from "./lineConnection";
@@ -69,7 +69,7 @@ export function createCommandChannel(
       const wasRefused =
         hasPjlinkReason(error, "disconnected") && Date.now() - startedAt < MAX_REFUSAL_DURATION_MS;
       if (!wasRefused) throw error;
-      await delayUntilAborted(RECONNECT_DELAY_MS, signal);
+      await delay(RECONNECT_DELAY_MS, signal);
       return openConnection();
     }
   }
